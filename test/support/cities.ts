@@ -1,0 +1,35 @@
+export const PUNE = {
+  name: 'Pune',
+  region: 'Maharashtra',
+  country: 'India',
+  latitude: 18.51957,
+  longitude: 73.85535,
+  timeZone: 'Asia/Kolkata',
+};
+
+export const DELHI = {
+  name: 'New Delhi',
+  region: 'Delhi',
+  country: 'India',
+  latitude: 28.6356,
+  longitude: 77.2244,
+  timeZone: 'Asia/Kolkata',
+};
+
+export const LONDON = {
+  name: 'London',
+  region: 'England',
+  country: 'United Kingdom',
+  latitude: 51.50853,
+  longitude: -0.12574,
+  timeZone: 'Europe/London',
+};
+
+export const TROMSO = {
+  name: 'Tromsø',
+  region: 'Troms',
+  country: 'Norway',
+  latitude: 69.6489,
+  longitude: 18.95508,
+  timeZone: 'Europe/Oslo',
+};
