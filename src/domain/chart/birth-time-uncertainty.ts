@@ -1,0 +1,50 @@
+import { type BirthDetails, getBirthInstant } from './birth-details';
+import { computeMahadashas, findActiveDasha, listDashaLordsFrom } from './dasha';
+import { getSign } from './zodiac';
+import { computeSiderealLongitude } from '../astronomy/ephemeris';
+import type { Planet } from '../astronomy/planet';
+import type { ClockTime } from '../time/civil-date';
+import type { Instant } from '../time/instant';
+
+const EARLIEST_TIME: ClockTime = '00:00';
+const LATEST_TIME: ClockTime = '23:59';
+
+function computeMoonSign(birth: BirthDetails): number {
+  return getSign(computeSiderealLongitude('moon', getBirthInstant(birth)));
+}
+
+function computeMahadashaLord(birth: BirthDetails, instant: Instant): Planet {
+  const birthInstant = getBirthInstant(birth);
+  const moonLongitude = computeSiderealLongitude('moon', birthInstant);
+  return findActiveDasha(computeMahadashas(birthInstant, moonLongitude), instant).mahadasha.lord;
+}
+
+/**
+ * Returns the Moon's signs during the birth date, except its sign at noon. Empty when the birth
+ * time is known.
+ */
+export function listAlternativeMoonSigns(birth: BirthDetails): number[] {
+  if (birth.time !== null) {
+    return [];
+  }
+  const noonSign = computeMoonSign(birth);
+  return [EARLIEST_TIME, LATEST_TIME]
+    .map((time) => computeMoonSign({ ...birth, time }))
+    .filter((sign) => sign !== noonSign);
+}
+
+/**
+ * Returns the Mahadasha lords at instant for all times on the birth date, in order of birth time,
+ * except the lord for noon. Empty when the birth time is known.
+ */
+export function listAlternativeMahadashaLords(birth: BirthDetails, instant: Instant): Planet[] {
+  if (birth.time !== null) {
+    return [];
+  }
+  const earliestLord = computeMahadashaLord({ ...birth, time: EARLIEST_TIME }, instant);
+  const noonLord = computeMahadashaLord(birth, instant);
+  const latestLord = computeMahadashaLord({ ...birth, time: LATEST_TIME }, instant);
+  // Twelve hours shift the cycle by up to 11 years, so a whole Mahadasha can lie between samples.
+  const lords = listDashaLordsFrom(earliestLord);
+  return lords.slice(0, lords.indexOf(latestLord) + 1).filter((lord) => lord !== noonLord);
+}

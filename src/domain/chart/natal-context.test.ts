@@ -1,0 +1,30 @@
+import { createNatalContext } from './natal-context';
+import { PUNE } from '../../../test/support/cities';
+
+const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
+
+describe('createNatalContext', () => {
+  it('includes the nakshatra and sign of the Moon for a known time', () => {
+    expect(createNatalContext(BIRTH)).toMatchObject({ moonNakshatra: 20, moonSign: 9 });
+  });
+
+  it('starts the Mahadashas with the lord of the nakshatra', () => {
+    expect(createNatalContext(BIRTH).mahadashas[0].lord).toBe('venus');
+  });
+
+  describe('with an unknown time', () => {
+    const birth = { ...BIRTH, time: null };
+
+    it('omits the nakshatra', () => {
+      expect(createNatalContext(birth).moonNakshatra).toBeNull();
+    });
+
+    it('includes a sign that the Moon occupies for the whole date', () => {
+      expect(createNatalContext(birth).moonSign).toBe(9);
+    });
+
+    it('omits the sign when it changes during the date', () => {
+      expect(createNatalContext({ ...birth, date: '1990-05-15' }).moonSign).toBeNull();
+    });
+  });
+});

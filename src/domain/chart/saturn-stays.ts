@@ -1,0 +1,30 @@
+import { getItem } from '../array';
+import saturnIngresses from './saturn-ingresses.generated.json';
+import type { Instant, Interval } from '../time/instant';
+
+/** Saturn's entry into sign, in direct or retrograde motion. */
+export interface SaturnIngress {
+  /** The first whole second in sign. */
+  instant: Instant;
+  sign: number;
+}
+
+interface SaturnStay extends Interval {
+  sign: number;
+}
+
+/** Written by scripts/generate-saturn-ingresses.ts, because the search is too slow for a screen. */
+const INGRESSES: readonly SaturnIngress[] = saturnIngresses;
+
+/** The intervals between consecutive ingresses, in time order. */
+export const SATURN_STAYS: readonly SaturnStay[] = INGRESSES.slice(0, -1).map((ingress, index) => ({
+  sign: ingress.sign,
+  start: ingress.instant,
+  end: getItem(INGRESSES, index + 1).instant,
+}));
+
+/** The interval that SATURN_STAYS covers. */
+export const TABULATED_INTERVAL: Interval = {
+  start: getItem(INGRESSES, 0).instant,
+  end: getItem(INGRESSES, INGRESSES.length - 1).instant,
+};
