@@ -136,4 +136,6 @@ export interface Services {
   showConfirmation(confirmation: Confirmation): Promise<boolean>;
   playHaptic(): void;
   hideSplashScreen(): void;
+  /** Writes a handled error to the device's local log. */
+  logError(error: unknown): void;
 }

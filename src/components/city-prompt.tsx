@@ -1,0 +1,19 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+
+import { LocationChoices } from './location-choices';
+import { t } from '../i18n/i18n';
+import { EmptyState } from '../ui/empty-state';
+
+/** Replaces content that needs a location while the user has none. */
+export function CityPrompt({ onChosen }: { onChosen?(): void }): ReactElement {
+  return (
+    <EmptyState
+      icon={MapPin}
+      title={t('location.prompt.title')}
+      message={t('location.prompt.message')}
+    >
+      <LocationChoices onChosen={onChosen} />
+    </EmptyState>
+  );
+}

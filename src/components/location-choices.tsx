@@ -1,0 +1,84 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import House from 'lucide-react-native/icons/house';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CityPicker } from './city-picker';
+import { useSubmit } from './use-submit';
+import { useSystemSettingsAction } from './use-system-settings-action';
+import type { City } from '../domain/location';
+import { t } from '../i18n/i18n';
+import { enableDeviceLocationAtom, locationStatusAtom } from '../state/device-location';
+import { selectManualCityAtom } from '../state/location';
+import { profileAtom } from '../state/profile';
+import { Banner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { Column } from '../ui/layout';
+import { useDisclosure } from '../ui/use-disclosure';
+
+/** The ways to set the current location: the device, the birth city or another city. */
+export function LocationChoices({ onChosen }: { onChosen?(): void }): ReactElement {
+  const birthCity = useAtomValue(profileAtom).birth.city;
+  const status = useAtomValue(locationStatusAtom);
+  const enableDeviceLocation = useSetAtom(enableDeviceLocationAtom);
+  const selectManualCity = useSetAtom(selectManualCityAtom);
+  const systemSettingsAction = useSystemSettingsAction();
+  const picker = useDisclosure();
+
+  const submitDeviceLocation = useSubmit(async () => {
+    if (await enableDeviceLocation()) {
+      onChosen?.();
+    }
+  });
+  const submitCity = useSubmit((city: City) => {
+    selectManualCity(city);
+    picker.close();
+    onChosen?.();
+  });
+
+  return (
+    <Column gap="sm" style={styles.choices}>
+      {(status === 'denied' || status === 'failed') && (
+        <Banner
+          tone="care"
+          icon={LocateOff}
+          title={t(`location.prompt.${status}Title`)}
+          message={t(`location.prompt.${status}Message`)}
+          action={status === 'denied' ? systemSettingsAction : undefined}
+        />
+      )}
+      <Button
+        icon={LocateFixed}
+        label={t(status === 'locating' ? 'location.prompt.locating' : 'location.prompt.useDevice')}
+        isBusy={status === 'locating'}
+        onPress={submitDeviceLocation}
+      />
+      <Button
+        variant="secondary"
+        icon={House}
+        label={t('location.prompt.useBirthCity', { city: birthCity.name })}
+        onPress={() => submitCity(birthCity)}
+      />
+      <Button
+        variant="secondary"
+        icon={Search}
+        label={t('location.prompt.pickCity')}
+        onPress={picker.open}
+      />
+      {picker.isOpen && (
+        <CityPicker
+          title={t('location.picker.currentCityTitle')}
+          onSelect={submitCity}
+          onClose={picker.close}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,38 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { outlookAtom } from './outlook';
+import { FactorSheet } from '../../components/factor-sheet';
+import { SignalBadge } from '../../components/signal-badge';
+import { SuggestedActions } from '../../components/suggested-actions';
+import { t } from '../../i18n/i18n';
+import type { CurrentTiming } from '../../state/timing';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TextButton } from '../../ui/text-button';
+import { useDisclosure } from '../../ui/use-disclosure';
+
+export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming }): ReactElement {
+  const outlook = useAtomValue(outlookAtom);
+  const sheet = useDisclosure();
+  const headline = segment.inauspiciousPeriod
+    ? t('now.inauspiciousHeadline')
+    : t(`now.headlines.${segment.horaLord}.${segment.signal}`);
+
+  return (
+    <Column gap="md">
+      <Column>
+        <Row isJustified gap="sm">
+          <SignalBadge segment={segment} />
+          <TextButton hasChevron label={t('now.why')} onPress={sheet.open} />
+        </Row>
+        <Column gap="xs">
+          <Text variant="heading">{headline}</Text>
+          <Text color="textSecondary">{outlook}</Text>
+        </Column>
+      </Column>
+      <SuggestedActions segments={[segment]} />
+      {sheet.isOpen && <FactorSheet segment={segment} onClose={sheet.close} />}
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import { useAtomValue } from 'jotai';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LocationSheet } from '../../components/location-sheet';
+import type { City } from '../../domain/location';
+import { formatCivilDate } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { todayAtom } from '../../state/location';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useDisclosure } from '../../ui/use-disclosure';
+
+export function NowHeader({ city }: { city: City }): ReactElement {
+  const today = useAtomValue(todayAtom);
+  const sheet = useDisclosure();
+  return (
+    <Row isJustified gap="sm" style={styles.header}>
+      <Touchable
+        aria-label={t('now.changeLocation', { city: city.name })}
+        onPress={sheet.open}
+        style={styles.shrinkable}
+      >
+        <Row gap="xs">
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.shrinkable}>
+            {city.name}
+          </Text>
+          <Icon source={ChevronDown} size={16} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {formatCivilDate(today, 'weekdayLong')}
+        </Text>
+      </Touchable>
+      {sheet.isOpen && <LocationSheet onClose={sheet.close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  shrinkable: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CurrentFacts } from './current-facts';
+import { CurrentGuidance } from './current-guidance';
+import { DayTone } from './day-tone';
+import { HoraClock } from './hora-clock';
+import { NextHoras } from './next-horas';
+import { CityPrompt } from '../../components/city-prompt';
+import { GuidanceNote } from '../../components/guidance-note';
+import { PolarNotice } from '../../components/polar-notice';
+import { TabHeader } from '../../components/tab-header';
+import type { Planet } from '../../domain/astronomy/planet';
+import { t } from '../../i18n/i18n';
+import { currentCityAtom } from '../../state/location';
+import { currentTimingAtom } from '../../state/timing';
+import { Screen, SCREEN_CONTENT_STYLE } from '../../ui/screen';
+import { PLANET_GRADIENTS } from '../../ui/theme';
+
+export function NowScreen(): ReactElement {
+  const city = useAtomValue(currentCityAtom);
+  const timing = useAtomValue(currentTimingAtom);
+
+  if (!city || !timing) {
+    return (
+      <Screen safeEdges={['top']} header={<TabHeader title={t('navigation.tabs.Now')} />}>
+        {city ? <PolarNotice city={city} /> : <CityPrompt />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen safeEdges={[]} isScrollable={false}>
+      <StatusBarBackground planet={timing.hora.lord} />
+      <ScrollView>
+        <HoraClock city={city} timing={timing} />
+        <View style={SCREEN_CONTENT_STYLE}>
+          <CurrentGuidance timing={timing} />
+          <CurrentFacts timing={timing} />
+          <GuidanceNote />
+          <DayTone dayLord={timing.day.dayLord} />
+          <NextHoras />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** Keeps the light status bar legible after the gradient has scrolled away. */
+function StatusBarBackground({ planet }: { planet: Planet }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <View style={{ height: insets.top, backgroundColor: PLANET_GRADIENTS[planet].start }}>
+      {isFocused && <StatusBar style="light" />}
+    </View>
+  );
+}

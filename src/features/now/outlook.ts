@@ -1,0 +1,61 @@
+import { atom } from 'jotai';
+
+import { upcomingSegmentsAtom } from './upcoming-segments';
+import { containsInstant, type Instant } from '../../domain/time/instant';
+import type { ScoredSegment } from '../../domain/timing/score';
+import { findNextSupportiveWindow } from '../../domain/timing/windows';
+import { t } from '../../i18n/i18n';
+import { todayAtom } from '../../state/location';
+import { settingsAtom } from '../../state/settings';
+import { timeFormatterAtom } from '../../state/time-formatter';
+import { currentTimingAtom, timingContextAtom } from '../../state/timing';
+
+function isRecommendable({ signal, inauspiciousPeriod }: ScoredSegment): boolean {
+  return signal === 'supportive' && inauspiciousPeriod === null;
+}
+
+/** The sentence under the headline: when the current signal ends, and the next supportive time. */
+export const outlookAtom = atom((get): string | null => {
+  const timing = get(currentTimingAtom);
+  const context = get(timingContextAtom);
+  if (!timing || !context) {
+    return null;
+  }
+  const { day, segment } = timing;
+  const query = { context, category: null, hours: get(settingsAtom).activeHours, now: segment.end };
+
+  function formatTime(instant: Instant): string {
+    return get(timeFormatterAtom).formatRelativeTime(instant, get(todayAtom));
+  }
+
+  function describeNextWindow(after: Instant): string {
+    const nextWindow = findNextSupportiveWindow(after, query);
+    return nextWindow
+      ? t('now.outlook.nextSupportive', { time: formatTime(nextWindow.start) })
+      : t('now.outlook.noSupportive');
+  }
+
+  const period = day.inauspiciousPeriods.find((interval) =>
+    containsInstant(interval, segment.start),
+  );
+  if (period) {
+    return `${t('now.outlook.periodEnds', { time: formatTime(period.end) })} ${describeNextWindow(period.end)}`;
+  }
+
+  const firstUnsupportive = get(upcomingSegmentsAtom).find(
+    (upcoming) => !isRecommendable(upcoming),
+  );
+  if (segment.signal !== 'supportive' || !firstUnsupportive) {
+    return describeNextWindow(segment.end);
+  }
+
+  const { start, inauspiciousPeriod } = firstUnsupportive;
+  const time = formatTime(start);
+  const deadline = inauspiciousPeriod
+    ? t('now.outlook.beginBefore', {
+        period: t(`astrology.inauspiciousPeriods.${inauspiciousPeriod}`),
+        time,
+      })
+    : t('now.outlook.supportiveUntil', { time });
+  return `${deadline} ${describeNextWindow(start)}`;
+});

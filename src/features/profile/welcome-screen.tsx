@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WelcomeIllustration } from './welcome-illustration';
+import { t } from '../../i18n/i18n';
+import type { RootScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { GradientPanel } from '../../ui/gradient-panel';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { FONT_FAMILY } from '../../ui/typography';
+
+export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <GradientPanel
+      planet="saturn"
+      style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+        <WelcomeIllustration />
+        <Column gap="md" style={styles.text}>
+          <Text role="heading" variant="display">
+            {`${t('profile.welcome.title')}\n`}
+            <Text variant="display" color="accent" style={styles.emphasis}>
+              {t('profile.welcome.titleEmphasis')}
+            </Text>
+          </Text>
+          <Text color="textSecondary">{t('profile.welcome.message')}</Text>
+        </Column>
+      </ScrollView>
+      <Column gap="md" style={styles.actions}>
+        <Button
+          label={t('profile.welcome.start')}
+          onPress={() => navigation.navigate('OnboardingBirthDetails')}
+        />
+        <Row gap="sm" style={styles.privacyNote}>
+          <Icon source={Lock} size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" style={styles.privacyText}>
+            {t('profile.welcome.privacy')}
+          </Text>
+        </Row>
+      </Column>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  content: { flexGrow: 1 },
+  text: { paddingHorizontal: SCREEN_MARGIN },
+  emphasis: { fontFamily: FONT_FAMILY.serifItalic },
+  actions: { padding: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  privacyNote: { justifyContent: 'center' },
+  privacyText: { flexShrink: 1 },
+});

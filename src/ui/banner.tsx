@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { TextButton } from './text-button';
+import { RADIUS, SPACING, useTheme } from './theme';
+import type { Signal } from '../domain/timing/score';
+
+interface BannerProps {
+  title?: string;
+  message: string;
+  tone?: Signal;
+  icon?: LucideIcon;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'neutral',
+  icon = Info,
+  action,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[`${tone}Background`] }]}
+    >
+      <Icon source={icon} color={tone} />
+      <Column isFlexible style={styles.content}>
+        {title !== undefined && <Text variant="labelStrong">{title}</Text>}
+        <Text variant="caption">{message}</Text>
+        {action && <TextButton {...action} hasChevron style={styles.action} />}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: RADIUS.input },
+  content: { gap: 2 },
+  action: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});

@@ -1,0 +1,72 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { useInputBoxStyle } from './field';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { MAXIMUM_FONT_SCALE } from './text';
+import { useTheme } from './theme';
+import { Touchable } from './touchable';
+import { FONT_FAMILY } from './typography';
+import { t } from '../i18n/i18n';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle(false, isFocused);
+  return (
+    <Row gap="sm" style={[boxStyle, styles.box]}>
+      <Icon source={Search} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {value !== '' && (
+        <Touchable
+          aria-label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+          style={styles.clear}
+        >
+          <Icon source={X} color="textSecondary" />
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 46, paddingRight: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  clear: { alignItems: 'center' },
+});
