@@ -1,0 +1,23 @@
+import { Alert } from 'react-native';
+
+import type { Confirmation } from '../services';
+
+export function showConfirmation(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      // Android only: the back button or a tap outside dismisses the dialog.
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
