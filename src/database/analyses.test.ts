@@ -1,0 +1,35 @@
+import { deleteAnalysis, getAnalysis, listAnalyses, saveAnalyses, saveAnalysis } from './analyses';
+import type { Database } from './database';
+import { buildAnalysis } from '../../test/support/builders';
+import { createTestDatabase } from '../../test/support/test-database';
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+it('returns a saved analysis with its windows', () => {
+  const analysis = buildAnalysis();
+
+  saveAnalysis(database, analysis);
+
+  expect(getAnalysis(database, analysis.id)).toEqual(analysis);
+});
+
+it('lists the newest analyses up to the limit', () => {
+  saveAnalyses(
+    database,
+    [2, 3, 1].map((createdAt) => buildAnalysis({ createdAt })),
+  );
+
+  expect(listAnalyses(database, 2)).toMatchObject([{ createdAt: 3 }, { createdAt: 2 }]);
+});
+
+it('deletes only the analysis with the given id', () => {
+  saveAnalyses(database, [buildAnalysis({ id: 'deleted' }), buildAnalysis({ id: 'kept' })]);
+
+  deleteAnalysis(database, 'deleted');
+
+  expect(listAnalyses(database, 9)).toMatchObject([{ id: 'kept' }]);
+});

@@ -1,0 +1,53 @@
+import type { Database } from './database';
+import {
+  deleteJournalDraft,
+  getJournalDraft,
+  listJournalDrafts,
+  saveJournalDraft,
+  saveJournalDrafts,
+} from './journal-drafts';
+import { buildJournalDraft } from '../../test/support/builders';
+import { PUNE } from '../../test/support/cities';
+import { createTestDatabase } from '../../test/support/test-database';
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+it('returns null for an unknown key', () => {
+  expect(getJournalDraft(database, 'unknown')).toBeNull();
+});
+
+it('replaces the draft that has the same key', () => {
+  const replacement = buildJournalDraft({
+    key: 'new',
+    pastEvent: { instant: 1, city: PUNE, eventId: null },
+  });
+  saveJournalDraft(database, buildJournalDraft({ key: 'new', text: 'First' }));
+
+  saveJournalDraft(database, replacement);
+
+  expect(getJournalDraft(database, 'new')).toEqual(replacement);
+});
+
+it('lists the most recently edited draft first', () => {
+  saveJournalDrafts(
+    database,
+    [1, 2].map((updatedAt) => buildJournalDraft({ updatedAt })),
+  );
+
+  expect(listJournalDrafts(database)).toMatchObject([{ updatedAt: 2 }, { updatedAt: 1 }]);
+});
+
+it('deletes only the draft with the given key', () => {
+  saveJournalDrafts(database, [
+    buildJournalDraft({ key: 'deleted' }),
+    buildJournalDraft({ key: 'kept' }),
+  ]);
+
+  deleteJournalDraft(database, 'deleted');
+
+  expect(listJournalDrafts(database)).toMatchObject([{ key: 'kept' }]);
+});

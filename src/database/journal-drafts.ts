@@ -1,0 +1,43 @@
+import { desc, eq } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { type DraftPastEvent, journalDraftsTable } from './schema';
+import { upsertRows } from './upsert';
+import type { Instant } from '../domain/time/instant';
+
+/** Unsaved editor text, stored so that it survives termination of the app. */
+export interface JournalDraft {
+  key: string;
+  text: string;
+  /** The entry being edited; null for a new entry. */
+  entryId: string | null;
+  pastEvent: DraftPastEvent | null;
+  updatedAt: Instant;
+}
+
+export function getJournalDraft(database: Database, key: string): JournalDraft | null {
+  const query = database.select().from(journalDraftsTable).where(eq(journalDraftsTable.key, key));
+  return query.get() ?? null;
+}
+
+/** Returns the drafts, most recently edited first. */
+export function listJournalDrafts(database: Database): JournalDraft[] {
+  return database
+    .select()
+    .from(journalDraftsTable)
+    .orderBy(desc(journalDraftsTable.updatedAt))
+    .all();
+}
+
+/** Inserts draft, or replaces the draft that has its key. */
+export function saveJournalDraft(database: Database, draft: JournalDraft): void {
+  saveJournalDrafts(database, [draft]);
+}
+
+export function saveJournalDrafts(database: Database, drafts: JournalDraft[]): void {
+  upsertRows(database, journalDraftsTable, journalDraftsTable.key, drafts);
+}
+
+export function deleteJournalDraft(database: Database, key: string): void {
+  database.delete(journalDraftsTable).where(eq(journalDraftsTable.key, key)).run();
+}
