@@ -1,3 +1,6 @@
+// A zone with daylight saving and a fractional offset exposes any use of the machine's local time.
+process.env.TZ = 'America/St_Johns';
+
 const ES_MODULE_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -25,6 +28,7 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/src/(domain|database)/**/*.test.ts', '<rootDir>/scripts/**/*.test.ts'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      setupFilesAfterEnv: ['<rootDir>/test/support/console-check.ts'],
     },
     {
       ...transformOptions,
@@ -38,6 +42,7 @@ module.exports = {
       setupFilesAfterEnv: [
         '@shopify/react-native-skia/jestSetup.js',
         '<rootDir>/test/support/jest-setup.ts',
+        '<rootDir>/test/support/console-check.ts',
       ],
     },
   ],

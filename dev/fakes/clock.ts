@@ -1,0 +1,24 @@
+import type { Instant } from '../../src/domain/time/instant';
+import type { Clock } from '../../src/services';
+
+export interface FakeClock extends Clock {
+  setCurrentInstant(instant: Instant): void;
+  setTimeZone(timeZone: string): void;
+}
+
+/** Returns a 12-hour clock that reads startInstant now and advances with Date.now(). */
+export function createFakeClock(startInstant: Instant, initialTimeZone: string): FakeClock {
+  let offsetMs = startInstant - Date.now();
+  let currentTimeZone = initialTimeZone;
+  return {
+    getCurrentInstant: () => Date.now() + offsetMs,
+    getTimeZone: () => currentTimeZone,
+    uses24HourClock: () => false,
+    setCurrentInstant(instant) {
+      offsetMs = instant - Date.now();
+    },
+    setTimeZone(timeZone) {
+      currentTimeZone = timeZone;
+    },
+  };
+}

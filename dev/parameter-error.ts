@@ -1,0 +1,2 @@
+/** An invalid URL parameter. The message names the parameter and its value. */
+export class ParameterError extends Error {}
