@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const { readdirSync } = require('node:fs');
 
 /** Layers of src/, highest first. A layer imports only from the layers after it. */
@@ -48,12 +48,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           alphabetize: { order: 'asc' },
-          'newlines-between': 'always',
         },
       ],
     },

@@ -1,5 +1,5 @@
-import { createSqlJsClient } from './sql-js-client';
 import { openSqlJsDatabase } from '../../test/support/test-database';
+import { createSqlJsClient } from './sql-js-client';
 
 it('executes a prepared statement after the database is exported', async () => {
   const file = await openSqlJsDatabase();

@@ -174,3 +174,8 @@ body {
     border-radius: 0;
   }
 }
+
+/* react-native-web ignores thumbColor while a Switch is on; phones apply it in both states. */
+div:has(+ input[role='switch']) {
+  background-color: #fffdf9 !important;
+}

@@ -1,8 +1,8 @@
+import type { Location } from '../../src/domain/location';
 import { CITY_ALIASES } from './city-aliases';
 import { joinCityDetails } from './details-join';
 import type { CityDetails, CurrentCity } from './geonames';
 import { resolveTimeZone } from './time-zone-resolver';
-import type { Location } from '../../src/domain/location';
 
 const SOUTH_ASIAN_COUNTRY_CODES = new Set(['BD', 'IN', 'LK', 'NP', 'PK']);
 

@@ -1,14 +1,14 @@
 import initSqlJs, { type Database, type SqlValue } from 'sql.js';
 
-import { type CityRecord, isInSouthAsia } from './city-records';
-import { findParentIds } from './neighborhoods';
-import { createRegionRecord } from './region-records';
 import {
   COORDINATE_UNITS_PER_DEGREE,
   REGION_KEY_DELIMITER,
 } from '../../src/database/cities/schema';
 import { createNameKey, createPhoneticKey, splitWords } from '../../src/database/cities/search-key';
 import { getItem } from '../../src/domain/array';
+import { type CityRecord, isInSouthAsia } from './city-records';
+import { findParentIds } from './neighborhoods';
+import { createRegionRecord } from './region-records';
 
 /** The tables of src/database/cities/schema.ts. drizzle cannot declare WITHOUT ROWID. */
 const SCHEMA_SQL = `

@@ -1,7 +1,7 @@
-import type { CityDetails, CurrentCity } from './geonames';
-import { groupBy } from './group-by';
 import { createNameKey, splitWords } from '../../src/database/cities/search-key';
 import { computeDistanceKilometers } from '../../src/domain/distance';
+import type { CityDetails, CurrentCity } from './geonames';
+import { groupBy } from './group-by';
 
 const MAXIMUM_DISTANCE_KILOMETERS = 15;
 

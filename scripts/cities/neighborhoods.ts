@@ -1,6 +1,6 @@
+import { computeDistanceKilometers } from '../../src/domain/distance';
 import type { CityRecord } from './city-records';
 import { groupBy } from './group-by';
-import { computeDistanceKilometers } from '../../src/domain/distance';
 
 const MINIMUM_PARENT_POPULATION = 50_000;
 

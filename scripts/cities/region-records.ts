@@ -1,5 +1,5 @@
-import { COUNTRY_ALIASES, REGION_ALIASES } from './region-aliases';
 import { createRegionKey, splitWords } from '../../src/database/cities/search-key';
+import { COUNTRY_ALIASES, REGION_ALIASES } from './region-aliases';
 
 const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 

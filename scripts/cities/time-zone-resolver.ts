@@ -1,9 +1,9 @@
 import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 
-import type { CityDetails, CurrentCity } from './geonames';
 import { getItem } from '../../src/domain/array';
 import { computeDistanceKilometers } from '../../src/domain/distance';
+import type { CityDetails, CurrentCity } from './geonames';
 
 /** Zones that tzdata created after the date of the details, by region code. */
 const NEWER_TIME_ZONES: Record<string, string> = { 'CL.02': 'America/Coyhaique' };

@@ -1,13 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import { CityPicker } from './city-picker';
 import type { City } from '../domain/location';
 import { formatCity } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import type { FieldProps } from '../ui/field';
 import { SelectField } from '../ui/select-field';
 import { useDisclosure } from '../ui/use-disclosure';
+import { CityPicker } from './city-picker';
 
 interface CityFieldProps extends FieldProps {
   pickerTitle: string;

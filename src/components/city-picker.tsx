@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { CitySearchResults } from './city-search-results';
-import { CoordinatesForm } from './coordinates-form';
 import type { City } from '../domain/location';
 import { t } from '../i18n/i18n';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
 import { TextButton } from '../ui/text-button';
+import { CitySearchResults } from './city-search-results';
+import { CoordinatesForm } from './coordinates-form';
 
 interface CityPickerProps {
   title: string;
@@ -35,6 +35,13 @@ export function CityPicker({ title, onSelect, onClose }: CityPickerProps): React
       isFullHeight
       title={title}
       onClose={onClose}
+      footer={
+        <TextButton
+          hasChevron
+          label={t('location.picker.enterCoordinates')}
+          onPress={() => setIsEnteringCoordinates(true)}
+        />
+      }
       header={
         <SearchField
           autoFocus
@@ -45,11 +52,6 @@ export function CityPicker({ title, onSelect, onClose }: CityPickerProps): React
       }
     >
       <CitySearchResults query={query} onSelect={onSelect} />
-      <TextButton
-        hasChevron
-        label={t('location.picker.enterCoordinates')}
-        onPress={() => setIsEnteringCoordinates(true)}
-      />
     </Sheet>
   );
 }

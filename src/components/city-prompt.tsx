@@ -1,9 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import { LocationChoices } from './location-choices';
 import { t } from '../i18n/i18n';
 import { EmptyState } from '../ui/empty-state';
+import { LocationChoices } from './location-choices';
 
 /** Replaces content that needs a location while the user has none. */
 export function CityPrompt({ onChosen }: { onChosen?(): void }): ReactElement {

@@ -6,7 +6,7 @@ import { type ReactElement, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { City } from '../domain/location';
-import { formatCityRegion } from '../i18n/format';
+import { formatCityRegion, formatCoordinates, joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import { loadedCityIndexAtom } from '../state/city-index';
 import { Button } from '../ui/button';
@@ -15,6 +15,15 @@ import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { useTheme } from '../ui/theme';
+
+/** Adds the coordinates when the name and region do not identify city among results. */
+function describeCity(city: City, results: City[]): string {
+  const region = formatCityRegion(city);
+  const matchCount = results.filter(
+    (other) => other.name === city.name && other.region === city.region,
+  ).length;
+  return joinDetails([region, (matchCount > 1 || region === '') && formatCoordinates(city)]);
+}
 
 interface CitySearchResultsProps {
   query: string;
@@ -64,7 +73,7 @@ export function CitySearchResults({ query, onSelect }: CitySearchResultsProps): 
         <ListRow
           key={id}
           title={city.name}
-          subtitle={formatCityRegion(city) || undefined}
+          subtitle={describeCity(city, results)}
           leading={<Icon source={MapPin} color="textSecondary" />}
           trailing={null}
           onPress={() => onSelect(city)}

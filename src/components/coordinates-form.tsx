@@ -2,8 +2,6 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { bindField, createFormValidator, type FieldErrors } from './form';
-import { TimeZoneField } from './time-zone-field';
 import type { CityIndex } from '../database/cities/city-search';
 import { MAXIMUM_NAME_LENGTH } from '../database/limits';
 import { parseLatitude, parseLongitude } from '../domain/coordinate-text';
@@ -14,6 +12,8 @@ import { loadedCityIndexAtom } from '../state/city-index';
 import { Button } from '../ui/button';
 import { FieldRow } from '../ui/field-row';
 import { TextField } from '../ui/text-field';
+import { bindField, createFormValidator, type FieldErrors } from './form';
+import { TimeZoneField } from './time-zone-field';
 
 interface CoordinatesValues {
   name: string;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FactorRow, listMoonRows, listScoreRows } from './factor-rows';
 import type { MoonFactors } from '../domain/timing/moon-factors';
 import type { ScoredSegment } from '../domain/timing/score';
 import { t } from '../i18n/i18n';
@@ -9,6 +8,7 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { SPACING, useTheme } from '../ui/theme';
 import { FONT_FAMILY } from '../ui/typography';
+import { type FactorRow, listMoonRows, listScoreRows } from './factor-rows';
 
 interface FactorListProps {
   segment: ScoredSegment;

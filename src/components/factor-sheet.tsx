@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { GlossaryLinks } from './glossary-term';
-import { SegmentFactors } from './segment-factors';
 import { type ScoredSegment, SIGNAL_THRESHOLDS } from '../domain/timing/score';
 import { t } from '../i18n/i18n';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
+import { GlossaryLinks } from './glossary-term';
+import { SegmentFactors } from './segment-factors';
 
 interface FactorSheetProps {
   segment: ScoredSegment;

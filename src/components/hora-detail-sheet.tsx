@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FactorGlossaryLinks } from './factor-sheet';
-import { GuidanceNote } from './guidance-note';
-import { SegmentFactors } from './segment-factors';
-import { SuggestedActions } from './suggested-actions';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
@@ -13,6 +9,10 @@ import { Column, Row } from '../ui/layout';
 import { PlanetAvatar } from '../ui/planet-glyph';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
+import { FactorGlossaryLinks } from './factor-sheet';
+import { GuidanceNote } from './guidance-note';
+import { SegmentFactors } from './segment-factors';
+import { SuggestedActions } from './suggested-actions';
 
 interface HoraDetailSheetProps {
   hora: ScoredHora;

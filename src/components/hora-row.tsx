@@ -1,7 +1,6 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getSignalTone } from './signal-badge';
 import type { ScoredSegment } from '../domain/timing/score';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { t } from '../i18n/i18n';
@@ -11,6 +10,7 @@ import { PlanetAvatar } from '../ui/planet-glyph';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { getSignalTone } from './signal-badge';
 
 /** Returns both halves of hora if their ratings are drawn differently, otherwise the first. */
 function listDistinctSegments({ segments }: ScoredHora): ScoredSegment[] {

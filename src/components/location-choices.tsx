@@ -6,9 +6,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CityPicker } from './city-picker';
-import { useSubmit } from './use-submit';
-import { useSystemSettingsAction } from './use-system-settings-action';
 import type { City } from '../domain/location';
 import { t } from '../i18n/i18n';
 import { enableDeviceLocationAtom, locationStatusAtom } from '../state/device-location';
@@ -18,6 +15,9 @@ import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
 import { useDisclosure } from '../ui/use-disclosure';
+import { CityPicker } from './city-picker';
+import { useSubmit } from './use-submit';
+import { useSystemSettingsAction } from './use-system-settings-action';
 
 /** The ways to set the current location: the device, the birth city or another city. */
 export function LocationChoices({ onChosen }: { onChosen?(): void }): ReactElement {

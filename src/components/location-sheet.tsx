@@ -1,12 +1,12 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { LocationChoices } from './location-choices';
 import { formatCity } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import { currentCityAtom, isUsingDeviceLocationAtom } from '../state/location';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
+import { LocationChoices } from './location-choices';
 
 export function LocationSheet({ onClose }: { onClose(): void }): ReactElement {
   const city = useAtomValue(currentCityAtom);

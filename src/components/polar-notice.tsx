@@ -2,12 +2,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SunSnow from 'lucide-react-native/icons/sun-snow';
 import type { ReactElement } from 'react';
 
-import { LocationSheet } from './location-sheet';
 import type { City } from '../domain/location';
 import { t } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { useDisclosure } from '../ui/use-disclosure';
+import { LocationSheet } from './location-sheet';
 
 /** Replaces the horas of a date on which city has no sunrise or no sunset. */
 export function PolarNotice({ city }: { city: City }): ReactElement {

@@ -2,8 +2,6 @@ import { useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { FactorList } from './factor-list';
-import { SignalBadge } from './signal-badge';
 import { computeMoonFactors } from '../domain/timing/moon-factors';
 import type { ScoredSegment } from '../domain/timing/score';
 import { t } from '../i18n/i18n';
@@ -13,6 +11,8 @@ import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { FactorList } from './factor-list';
+import { SignalBadge } from './signal-badge';
 
 /** A card with a segment's times, rating and factors. */
 export function SegmentFactors({ segment }: { segment: ScoredSegment }): ReactElement {

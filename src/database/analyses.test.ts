@@ -1,7 +1,7 @@
-import { deleteAnalysis, getAnalysis, listAnalyses, saveAnalyses, saveAnalysis } from './analyses';
-import type { Database } from './database';
 import { buildAnalysis } from '../../test/support/builders';
 import { createTestDatabase } from '../../test/support/test-database';
+import { deleteAnalysis, getAnalysis, listAnalyses, saveAnalyses, saveAnalysis } from './analyses';
+import type { Database } from './database';
 
 let database: Database;
 

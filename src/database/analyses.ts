@@ -1,13 +1,13 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { Database } from './database';
-import { analysesTable } from './schema';
-import { upsertRows } from './upsert';
 import type { City } from '../domain/location';
 import type { Instant } from '../domain/time/instant';
 import type { AnalysisRangeDays, AnalysisResult } from '../domain/timing/analysis';
 import type { Category } from '../domain/timing/category';
 import type { HourRange, HoursOption } from '../domain/timing/hour-range';
+import type { Database } from './database';
+import { analysesTable } from './schema';
+import { upsertRows } from './upsert';
 
 /** A snapshot of a question and its result. It is never edited or recomputed. */
 export interface SavedAnalysis {

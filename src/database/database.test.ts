@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+import { createSqlJsClient } from '../../dev/fakes/sql-js-client';
+import backupV1 from '../../test/fixtures/backup-v1.json';
+import { buildJournalDraft, buildJournalEntry } from '../../test/support/builders';
+import { DELHI } from '../../test/support/cities';
+import { openSqlJsDatabase } from '../../test/support/test-database';
 import { createBackupText } from './backup/create-backup';
 import { createDatabase, deleteAllData } from './database';
 import { saveJournalDraft, deleteJournalDraft } from './journal-drafts';
@@ -10,11 +15,6 @@ import {
   updateJournalEntryText,
 } from './journal-entries';
 import { getSettings } from './settings';
-import { createSqlJsClient } from '../../dev/fakes/sql-js-client';
-import backupV1 from '../../test/fixtures/backup-v1.json';
-import { buildJournalDraft, buildJournalEntry } from '../../test/support/builders';
-import { DELHI } from '../../test/support/cities';
-import { openSqlJsDatabase } from '../../test/support/test-database';
 
 const DATABASE_V1 = readFileSync('test/fixtures/database-v1.db');
 const PAGE_BYTES = 4096;

@@ -1,3 +1,6 @@
+import { buildEvent, buildRating } from '../../test/support/builders';
+import { createTestDatabase } from '../../test/support/test-database';
+import { MS_PER_MINUTE } from '../domain/time/instant';
 import type { Database } from './database';
 import {
   deleteEvent,
@@ -10,9 +13,6 @@ import {
   saveEvents,
   updateEventRating,
 } from './events';
-import { buildEvent, buildRating } from '../../test/support/builders';
-import { createTestDatabase } from '../../test/support/test-database';
-import { MS_PER_MINUTE } from '../domain/time/instant';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 

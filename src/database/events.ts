@@ -1,13 +1,13 @@
 import { and, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
-import { MAXIMUM_DURATION_MINUTES } from './limits';
-import { buildReminderInstantSql, eventsTable } from './schema';
-import { upsertRows } from './upsert';
 import type { City } from '../domain/location';
 import { type Instant, type Interval, MS_PER_MINUTE } from '../domain/time/instant';
 import type { Category } from '../domain/timing/category';
 import type { ScoredSegment } from '../domain/timing/score';
+import type { Database } from './database';
+import { MAXIMUM_DURATION_MINUTES } from './limits';
+import { buildReminderInstantSql, eventsTable } from './schema';
+import { upsertRows } from './upsert';
 
 export interface PlannedEvent {
   id: string;

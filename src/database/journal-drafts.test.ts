@@ -1,3 +1,6 @@
+import { buildJournalDraft } from '../../test/support/builders';
+import { PUNE } from '../../test/support/cities';
+import { createTestDatabase } from '../../test/support/test-database';
 import type { Database } from './database';
 import {
   deleteJournalDraft,
@@ -6,9 +9,6 @@ import {
   saveJournalDraft,
   saveJournalDrafts,
 } from './journal-drafts';
-import { buildJournalDraft } from '../../test/support/builders';
-import { PUNE } from '../../test/support/cities';
-import { createTestDatabase } from '../../test/support/test-database';
 
 let database: Database;
 

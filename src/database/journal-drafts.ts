@@ -1,9 +1,9 @@
 import { desc, eq } from 'drizzle-orm';
 
+import type { Instant } from '../domain/time/instant';
 import type { Database } from './database';
 import { type DraftPastEvent, journalDraftsTable } from './schema';
 import { upsertRows } from './upsert';
-import type { Instant } from '../domain/time/instant';
 
 /** Unsaved editor text, stored so that it survives termination of the app. */
 export interface JournalDraft {

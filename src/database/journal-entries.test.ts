@@ -1,3 +1,5 @@
+import { buildJournalEntry } from '../../test/support/builders';
+import { createTestDatabase } from '../../test/support/test-database';
 import type { Database } from './database';
 import {
   deleteJournalEntry,
@@ -11,8 +13,6 @@ import {
   saveJournalEntries,
   updateJournalEntryText,
 } from './journal-entries';
-import { buildJournalEntry } from '../../test/support/builders';
-import { createTestDatabase } from '../../test/support/test-database';
 
 let database: Database;
 

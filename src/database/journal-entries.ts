@@ -1,11 +1,11 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
+import { type HoraLord, type Planet, PLANETS } from '../domain/astronomy/planet';
+import type { Instant } from '../domain/time/instant';
 import type { Database } from './database';
 import { journalEntriesTable } from './schema';
 import { normalizeSearchText } from './search-text';
 import { upsertRows } from './upsert';
-import { type HoraLord, type Planet, PLANETS } from '../domain/astronomy/planet';
-import type { Instant } from '../domain/time/instant';
 
 export interface JournalTags {
   mahadashaLord: Planet;

@@ -1,7 +1,7 @@
-import type { Database } from './database';
-import { getProfile, saveProfile } from './profile';
 import { buildProfile } from '../../test/support/builders';
 import { createTestDatabase } from '../../test/support/test-database';
+import type { Database } from './database';
+import { getProfile, saveProfile } from './profile';
 
 let database: Database;
 

@@ -1,9 +1,9 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import type { Database } from './database';
-import { profileTable, SINGLETON_KEY } from './schema';
 import type { BirthDetails } from '../domain/chart/birth-details';
 import type { Instant } from '../domain/time/instant';
+import type { Database } from './database';
+import { profileTable, SINGLETON_KEY } from './schema';
 
 export interface Profile {
   id: string;

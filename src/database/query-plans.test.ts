@@ -1,3 +1,5 @@
+import { createSqlJsClient } from '../../dev/fakes/sql-js-client';
+import { openSqlJsDatabase } from '../../test/support/test-database';
 import { listAnalyses } from './analyses';
 import { createDatabase, type Database } from './database';
 import {
@@ -11,8 +13,6 @@ import {
   listJournalEntries,
   listJournalMahadashaLords,
 } from './journal-entries';
-import { createSqlJsClient } from '../../dev/fakes/sql-js-client';
-import { openSqlJsDatabase } from '../../test/support/test-database';
 
 type Query = (database: Database) => unknown;
 

@@ -1,7 +1,7 @@
-import type { Database } from './database';
-import { DEFAULT_SETTINGS, getSettings, getStoredPreferences, updateSettings } from './settings';
 import { DELHI, PUNE } from '../../test/support/cities';
 import { createTestDatabase } from '../../test/support/test-database';
+import type { Database } from './database';
+import { DEFAULT_SETTINGS, getSettings, getStoredPreferences, updateSettings } from './settings';
 
 let database: Database;
 

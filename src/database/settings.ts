@@ -1,10 +1,10 @@
 import { getTableColumns } from 'drizzle-orm';
 
-import type { Database } from './database';
-import { type AlertSettings, type CHART_STYLES, settingsTable, SINGLETON_KEY } from './schema';
 import type { City } from '../domain/location';
 import type { Instant } from '../domain/time/instant';
 import { DEFAULT_ACTIVE_HOURS, type HourRange } from '../domain/timing/hour-range';
+import type { Database } from './database';
+import { type AlertSettings, type CHART_STYLES, settingsTable, SINGLETON_KEY } from './schema';
 
 export type { AlertSettings };
 

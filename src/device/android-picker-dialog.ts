@@ -1,9 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import { t } from '../i18n/i18n';
 import type { NativePickerProps } from './native-picker-props';
 import { showToast } from './toast';
-import { t } from '../i18n/i18n';
 
 /** Uses the imperative API, because the library's component reopens when a callback changes. */
 export function AndroidPickerDialog(props: NativePickerProps): null {

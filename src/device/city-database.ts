@@ -2,10 +2,10 @@ import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseSync } from 'expo-sqlite';
 
-import { deleteCacheDirectory } from './cached-files';
-import { createExpoSqliteClient } from './expo-sqlite-client';
 import { CITY_DATABASE_VERSION } from '../database/cities/version';
 import type { SqliteClient } from '../database/sqlite-client';
+import { deleteCacheDirectory } from './cached-files';
+import { createExpoSqliteClient } from './expo-sqlite-client';
 
 const CITY_DIRECTORY_NAME = 'cities';
 

@@ -2,10 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { NativePickerProps } from './native-picker-props';
 import { t } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
+import type { NativePickerProps } from './native-picker-props';
 
 export function IosPickerSheet(props: NativePickerProps): ReactElement {
   const [value, setValue] = useState(props.initialValue);

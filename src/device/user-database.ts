@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
+import type { SqliteClient } from '../database/sqlite-client';
 import { createExpoSqliteClient } from './expo-sqlite-client';
 import { toFileUri } from './file-uri';
-import type { SqliteClient } from '../database/sqlite-client';
 
 const DATABASE_FILE_NAME = 'vedic-timing.db';
 /** SQLite pairs a database with its journals by file name, so they are renamed together. */

@@ -1,5 +1,5 @@
-import { computeDistanceKilometers } from './distance';
 import { LONDON } from '../../test/support/cities';
+import { computeDistanceKilometers } from './distance';
 
 describe('computeDistanceKilometers', () => {
   it('returns 344 km from London to Paris', () => {

@@ -1,9 +1,9 @@
 import moment from 'moment-timezone';
 
-import { t } from './i18n';
-import type { City } from '../domain/location';
+import type { City, Coordinates } from '../domain/location';
 import { type CivilDate, countDaysBetween, encodeAsUtc } from '../domain/time/civil-date';
 import { MS_PER_SECOND } from '../domain/time/instant';
+import { t } from './i18n';
 
 const DATE_PATTERNS = {
   /** Thursday, 14 January */
@@ -99,6 +99,13 @@ export function formatCityRegion({ name, region, country }: City): string {
 /** Returns 'Pune, Maharashtra, India'. */
 export function formatCity(city: City): string {
   return [city.name, formatCityRegion(city)].filter(Boolean).join(', ');
+}
+
+/** Returns '18.52° N, 73.86° E'. */
+export function formatCoordinates({ latitude, longitude }: Coordinates): string {
+  const latitudeText = `${Math.abs(latitude).toFixed(2)}° ${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(2)}° ${longitude < 0 ? 'W' : 'E'}`;
+  return `${latitudeText}, ${longitudeText}`;
 }
 
 /** Joins the non-empty parts with a middle dot. */

@@ -1,6 +1,6 @@
-import { t } from './i18n';
 import { getItem } from '../domain/array';
 import type { Planet } from '../domain/astronomy/planet';
+import { t } from './i18n';
 
 const SIGN_NAMES = t('astrology.signs', { returnObjects: true });
 const NAKSHATRA_NAMES = t('astrology.nakshatras', { returnObjects: true });

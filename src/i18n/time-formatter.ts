@@ -1,8 +1,8 @@
-import { type DateStyle, formatCivilDate } from './format';
-import { t } from './i18n';
 import { type CivilDate, type ClockTime, countDaysBetween } from '../domain/time/civil-date';
 import { type Instant, type Interval, roundToMinute } from '../domain/time/instant';
 import { toLocalDateTime } from '../domain/time/time-zone';
+import { type DateStyle, formatCivilDate } from './format';
+import { t } from './i18n';
 
 /** Formats instants in one time zone, rounded to the nearest minute as in almanacs. */
 export interface TimeFormatter {

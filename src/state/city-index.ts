@@ -1,7 +1,7 @@
 import { atomWithRefresh, unwrap } from 'jotai/utils';
 
-import { servicesAtom } from './store';
 import { createCityIndex } from '../database/cities/city-search';
+import { servicesAtom } from './store';
 
 /** Opens the city database on first use. Resolves with null on failure; a refresh retries. */
 export const cityIndexAtom = atomWithRefresh(async (get) => {

@@ -1,10 +1,10 @@
 import { atom } from 'jotai';
 
+import type { City } from '../domain/location';
+import { isTimeZone, toLocalDateTime } from '../domain/time/time-zone';
 import { currentMinuteAtom, deviceTimeZoneAtom } from './clock';
 import { cancelLocationRequestAtom, lacksLocationPermissionAtom } from './device-location';
 import { settingsAtom, updateSettingsAtom } from './settings';
-import type { City } from '../domain/location';
-import { isTimeZone, toLocalDateTime } from '../domain/time/time-zone';
 
 /** Null when the device reports a zone that the bundled data lacks, such as 'GMT+05:30'. */
 const knownDeviceTimeZoneAtom = atom((get) => {

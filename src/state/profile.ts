@@ -1,9 +1,5 @@
 import { atom } from 'jotai';
 
-import { currentInstantAtom, currentMinuteAtom } from './clock';
-import { createQueryAtom, refreshTableAtom } from './query';
-import { settingsAtom } from './settings';
-import { databaseAtom, servicesAtom } from './store';
 import { listUpcomingEvents, updateEventRating } from '../database/events';
 import { getProfile, type Profile, saveProfile } from '../database/profile';
 import { listAlternativeMahadashaLords } from '../domain/chart/birth-time-uncertainty';
@@ -11,6 +7,10 @@ import { findActiveDasha } from '../domain/chart/dasha';
 import { computeNatalChart } from '../domain/chart/natal-chart';
 import { createNatalContext } from '../domain/chart/natal-context';
 import { scoreInstant } from '../domain/timing/timing-context';
+import { currentInstantAtom, currentMinuteAtom } from './clock';
+import { createQueryAtom, refreshTableAtom } from './query';
+import { settingsAtom } from './settings';
+import { databaseAtom, servicesAtom } from './store';
 
 export const storedProfileAtom = createQueryAtom('profile', getProfile);
 

@@ -1,7 +1,7 @@
 import { type Atom, atom, type Getter } from 'jotai';
 
-import { databaseAtom } from './store';
 import type { Database } from '../database/database';
+import { databaseAtom } from './store';
 
 /** One counter per table. A write increments it, which re-runs the queries of that table. */
 const REVISION_ATOMS = {

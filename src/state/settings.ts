@@ -1,9 +1,9 @@
 import { atom } from 'jotai';
 
+import { getSettings, type Settings, updateSettings } from '../database/settings';
 import { currentInstantAtom, deviceUses24HourClockAtom } from './clock';
 import { createQueryAtom, refreshTableAtom } from './query';
 import { databaseAtom } from './store';
-import { getSettings, type Settings, updateSettings } from '../database/settings';
 
 export const settingsAtom = createQueryAtom('settings', getSettings);
 

@@ -1,8 +1,8 @@
 import { atom, useAtomValue } from 'jotai';
 
+import { createTimeFormatter, type TimeFormatter } from '../i18n/time-formatter';
 import { timeZoneAtom } from './location';
 import { uses24HourClockAtom } from './settings';
-import { createTimeFormatter, type TimeFormatter } from '../i18n/time-formatter';
 
 export const timeFormatterAtom = atom((get) =>
   createTimeFormatter(get(timeZoneAtom), get(uses24HourClockAtom)),

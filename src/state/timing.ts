@@ -1,8 +1,5 @@
 import { atom } from 'jotai';
 
-import { currentInstantAtom } from './clock';
-import { currentCityAtom, todayAtom } from './location';
-import { natalContextAtom } from './profile';
 import { getItem } from '../domain/array';
 import { containsInstant } from '../domain/time/instant';
 import { getDateInterval } from '../domain/time/time-zone';
@@ -10,6 +7,9 @@ import type { Hora } from '../domain/timing/hora';
 import { type ScoredSegment, scoreSegment } from '../domain/timing/score';
 import type { TimingContext } from '../domain/timing/timing-context';
 import { listVedicDays, type VedicDay } from '../domain/timing/vedic-day';
+import { currentInstantAtom } from './clock';
+import { currentCityAtom, todayAtom } from './location';
+import { natalContextAtom } from './profile';
 
 /** Null while the user has no location. */
 export const timingContextAtom = atom((get): TimingContext | null => {

@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Signal } from '../domain/timing/score';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, useTheme } from './theme';
-import type { Signal } from '../domain/timing/score';
 
 interface BadgeProps {
   label: string;

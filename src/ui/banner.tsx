@@ -3,12 +3,12 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Signal } from '../domain/timing/score';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { TextButton } from './text-button';
 import { RADIUS, SPACING, useTheme } from './theme';
-import type { Signal } from '../domain/timing/score';
 
 interface BannerProps {
   title?: string;

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { t } from '../i18n/i18n';
 import { Text } from './text';
 import { RADIUS, useTheme } from './theme';
-import { t } from '../i18n/i18n';
 
 export interface FieldProps {
   label: string;

@@ -2,9 +2,9 @@ import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { GRADIENT_THEME, PLANET_GRADIENTS, ThemeOverrideContext } from './theme';
 import { createRange } from '../domain/array';
 import type { Planet } from '../domain/astronomy/planet';
+import { GRADIENT_THEME, PLANET_GRADIENTS, ThemeOverrideContext } from './theme';
 
 /** Returns a deterministic pseudo-random number in [0, 1) for seed. */
 function hashToFraction(seed: number): number {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { RADIUS, type ThemeColor, useTheme } from './theme';
 import type { Planet } from '../domain/astronomy/planet';
+import { RADIUS, type ThemeColor, useTheme } from './theme';
 
 const GLYPH_BOX_SIZE = 24;
 

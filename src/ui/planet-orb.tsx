@@ -2,9 +2,9 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 
+import type { Planet } from '../domain/astronomy/planet';
 import { GlyphPath } from './planet-glyph';
 import { DARK_THEME, LIGHT_THEME, PLANET_GRADIENTS } from './theme';
-import type { Planet } from '../domain/astronomy/planet';
 
 /** The diameter of the glow divided by the diameter of the sphere. */
 const GLOW_SCALE = 2.1;

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
+import { t } from '../i18n/i18n';
 import { useInputBoxStyle } from './field';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -10,7 +11,6 @@ import { MAXIMUM_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 import { Touchable } from './touchable';
 import { FONT_FAMILY } from './typography';
-import { t } from '../i18n/i18n';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */

@@ -6,12 +6,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '../i18n/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SPACING, ThemeOverrideContext, useTheme } from './theme';
 import { useSheetAnimation } from './use-sheet-animation';
-import { t } from '../i18n/i18n';
 
 interface SheetProps {
   title: string;

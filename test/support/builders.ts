@@ -1,4 +1,3 @@
-import { PUNE } from './cities';
 import type { SavedAnalysis } from '../../src/database/analyses';
 import type { Backup } from '../../src/database/backup/backup-schema';
 import type { PlannedEvent } from '../../src/database/events';
@@ -6,6 +5,7 @@ import type { JournalDraft } from '../../src/database/journal-drafts';
 import type { JournalEntry } from '../../src/database/journal-entries';
 import type { Profile } from '../../src/database/profile';
 import type { ScoredSegment } from '../../src/domain/timing/score';
+import { PUNE } from './cities';
 
 const CREATED_AT = Date.parse('2027-01-04T09:00:00+05:30');
 

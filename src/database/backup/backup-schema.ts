@@ -1,17 +1,5 @@
 import { z } from 'zod';
 
-import {
-  analysisResultSchema,
-  birthDetailsSchema,
-  categorySchema,
-  citySchema,
-  horaLordSchema,
-  hourRangeSchema,
-  instantSchema,
-  planetSchema,
-  scoredSegmentSchema,
-  timeZoneSchema,
-} from './value-schemas';
 import { ANALYSIS_RANGES } from '../../domain/timing/analysis';
 import { HOURS_OPTIONS } from '../../domain/timing/hour-range';
 import type { SavedAnalysis } from '../analyses';
@@ -30,6 +18,18 @@ import {
 import type { Profile } from '../profile';
 import { CHART_STYLES } from '../schema';
 import type { StoredPreferences } from '../settings';
+import {
+  analysisResultSchema,
+  birthDetailsSchema,
+  categorySchema,
+  citySchema,
+  horaLordSchema,
+  hourRangeSchema,
+  instantSchema,
+  planetSchema,
+  scoredSegmentSchema,
+  timeZoneSchema,
+} from './value-schemas';
 
 export const BACKUP_FORMAT = 'vedic-timing-backup';
 export const BACKUP_VERSION = 1;

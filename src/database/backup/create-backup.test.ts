@@ -1,5 +1,3 @@
-import { createBackupText } from './create-backup';
-import { parseBackup } from './parse-backup';
 import { buildAnalysis, buildEvent, buildProfile } from '../../../test/support/builders';
 import { DELHI, LONDON, PUNE, TROMSO } from '../../../test/support/cities';
 import { createTestDatabase } from '../../../test/support/test-database';
@@ -10,6 +8,8 @@ import { scoreInstant } from '../../domain/timing/timing-context';
 import { saveAnalysis } from '../analyses';
 import { saveEvent } from '../events';
 import { updateSettings } from '../settings';
+import { createBackupText } from './create-backup';
+import { parseBackup } from './parse-backup';
 
 const NOW = Date.parse('2027-01-09T06:00:00Z');
 

@@ -1,4 +1,3 @@
-import { mergeRows } from './merge-rows';
 import {
   buildAnalysis,
   buildBackup,
@@ -11,6 +10,7 @@ import { saveAnalysis } from '../analyses';
 import { createDatabase, type Database } from '../database';
 import { getEvent, saveEvent } from '../events';
 import { getJournalEntry, insertJournalEntry, listJournalEntries } from '../journal-entries';
+import { mergeRows } from './merge-rows';
 
 let database: Database;
 

@@ -1,10 +1,10 @@
-import type { Backup } from './backup-schema';
 import type { Instant } from '../../domain/time/instant';
 import { saveAnalyses } from '../analyses';
 import type { Database } from '../database';
 import { saveEvents } from '../events';
 import { saveJournalEntries } from '../journal-entries';
 import { analysesTable, eventsTable, journalEntriesTable } from '../schema';
+import type { Backup } from './backup-schema';
 
 /** Counts of a backup's events, analyses and journal entries. */
 export interface MergeCounts {

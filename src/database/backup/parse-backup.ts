@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { type Backup, BACKUP_VERSION, backupHeaderSchema, backupSchema } from './backup-schema';
 import { getItem } from '../../domain/array';
+import { type Backup, BACKUP_VERSION, backupHeaderSchema, backupSchema } from './backup-schema';
 
 /** Callers compare a file's size with this limit before they read it. */
 export const MAXIMUM_BACKUP_BYTES = 100_000_000;

@@ -1,8 +1,5 @@
 import { sql } from 'drizzle-orm';
 
-import { type Backup, backupSchema } from './backup-schema';
-import { createBackupText } from './create-backup';
-import { restoreBackup } from './restore-backup';
 import backupV1 from '../../../test/fixtures/backup-v1.json';
 import { buildJournalDraft, buildProfile } from '../../../test/support/builders';
 import { DELHI, LONDON } from '../../../test/support/cities';
@@ -11,6 +8,9 @@ import type { Database } from '../database';
 import { getJournalDraft, saveJournalDraft } from '../journal-drafts';
 import { getProfile, saveProfile } from '../profile';
 import { getSettings, updateSettings } from '../settings';
+import { type Backup, backupSchema } from './backup-schema';
+import { createBackupText } from './create-backup';
+import { restoreBackup } from './restore-backup';
 
 const BACKUP = backupSchema.parse(backupV1);
 const BEFORE_BACKUP = Date.parse('2026-01-01T00:00:00Z');

@@ -1,6 +1,3 @@
-import type { Backup } from './backup-schema';
-import { type MergeCounts, mergeRows } from './merge-rows';
-import { areBirthDetailsEqual } from './summarize-backup';
 import type { Database } from '../database';
 import { type JournalDraft, listJournalDrafts, saveJournalDrafts } from '../journal-drafts';
 import { getProfile, type Profile, saveProfile } from '../profile';
@@ -10,6 +7,9 @@ import {
   type StoredPreferences,
   updateSettings,
 } from '../settings';
+import type { Backup } from './backup-schema';
+import { type MergeCounts, mergeRows } from './merge-rows';
+import { areBirthDetailsEqual } from './summarize-backup';
 
 export interface RestoreOptions {
   /** Whether the backup's profile replaces a stored one that has different birth details. */

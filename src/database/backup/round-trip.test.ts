@@ -1,8 +1,5 @@
 import * as fc from 'fast-check';
 
-import { createBackupText } from './create-backup';
-import { parseBackup } from './parse-backup';
-import { restoreBackup } from './restore-backup';
 import {
   buildAnalysis,
   buildEvent,
@@ -22,6 +19,9 @@ import { getJournalDraft, saveJournalDrafts } from '../journal-drafts';
 import { getJournalEntry, saveJournalEntries } from '../journal-entries';
 import { getProfile, saveProfile } from '../profile';
 import { getStoredPreferences, updateSettings } from '../settings';
+import { createBackupText } from './create-backup';
+import { parseBackup } from './parse-backup';
+import { restoreBackup } from './restore-backup';
 
 const NOW = Date.parse('2027-01-09T06:00:00Z');
 const SPECIAL_FRAGMENTS = [

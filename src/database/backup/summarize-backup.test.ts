@@ -1,10 +1,10 @@
-import { backupSchema } from './backup-schema';
-import { summarizeBackup } from './summarize-backup';
 import backupV1 from '../../../test/fixtures/backup-v1.json';
 import { buildProfile } from '../../../test/support/builders';
 import { PUNE } from '../../../test/support/cities';
 import { createTestDatabase } from '../../../test/support/test-database';
 import { saveProfile } from '../profile';
+import { backupSchema } from './backup-schema';
+import { summarizeBackup } from './summarize-backup';
 
 const BACKUP = backupSchema.parse(backupV1);
 

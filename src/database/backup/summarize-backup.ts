@@ -1,8 +1,8 @@
-import type { Backup } from './backup-schema';
 import type { BirthDetails } from '../../domain/chart/birth-details';
 import type { Instant } from '../../domain/time/instant';
 import type { Database } from '../database';
 import { getProfile, type Profile } from '../profile';
+import type { Backup } from './backup-schema';
 
 export interface BackupSummary {
   exportedAt: Instant;

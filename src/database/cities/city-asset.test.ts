@@ -2,8 +2,8 @@ import moment from 'moment-timezone';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { CITY_DATABASE_VERSION } from './version';
 import { createTestSqliteClient } from '../../../test/support/test-database';
+import { CITY_DATABASE_VERSION } from './version';
 
 const assetBytes = readFileSync('assets/cities.db');
 

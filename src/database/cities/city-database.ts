@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
 
-import { cities, COORDINATE_UNITS_PER_DEGREE, regions, timeZones } from './schema';
 import type { City } from '../../domain/location';
+import { cities, COORDINATE_UNITS_PER_DEGREE, regions, timeZones } from './schema';
 
 export type CityDatabase = ExpoSQLiteDatabase;
 

@@ -1,5 +1,5 @@
-import { createNameKey, createPhoneticKey, createRegionKey, splitWords } from './search-key';
 import { createRange } from '../../domain/array';
+import { createNameKey, createPhoneticKey, createRegionKey, splitWords } from './search-key';
 
 // These bound the number of lookups for pasted text.
 const MAXIMUM_NAME_WORDS = 16;

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { type CityIndex, createCityIndex } from './city-search';
 import fixture from '../../../test/fixtures/city-queries.json';
 import { PUNE } from '../../../test/support/cities';
 import { createTestSqliteClient } from '../../../test/support/test-database';
+import { type CityIndex, createCityIndex } from './city-search';
 
 let cityIndex: CityIndex;
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { type CityIndex, createCityIndex } from './city-search';
 import { PUNE } from '../../../test/support/cities';
 import { createTestSqliteClient } from '../../../test/support/test-database';
+import { type CityIndex, createCityIndex } from './city-search';
 
 let cityIndex: CityIndex;
 

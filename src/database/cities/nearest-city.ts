@@ -1,10 +1,10 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 
-import { CITY_RESULT_COLUMNS, type CityDatabase, type CitySearchResult } from './city-database';
-import { cities, COORDINATE_UNITS_PER_DEGREE, regions, timeZones } from './schema';
 import { toDegrees, toRadians } from '../../domain/astronomy/angle';
 import { computeDistanceKilometers } from '../../domain/distance';
 import type { Coordinates } from '../../domain/location';
+import { CITY_RESULT_COLUMNS, type CityDatabase, type CitySearchResult } from './city-database';
+import { cities, COORDINATE_UNITS_PER_DEGREE, regions, timeZones } from './schema';
 
 /** Degrees of arc, tried in order. The last covers the globe. */
 const SEARCH_RADII = [0.1, 0.5, 2, 5, 10, 15, 20, 30, 45, 180];

@@ -1,10 +1,10 @@
 import { approxNutation } from 'astronomia/nutation';
 
+import type { Instant } from '../time/instant';
 import { toRadians } from './angle';
 import { computeEarthOrientation } from './earth-orientation';
 import { computeSunLongitude, estimateSunDistance } from './geocentric-longitude';
 import { toJulianCenturies } from './time-scales';
-import type { Instant } from '../time/instant';
 
 /** The Sun's motion in longitude at a distance of one astronomical unit, in radians a day. */
 const DAILY_MOTION_AT_ONE_AU = toRadians(0.98551);

@@ -1,6 +1,6 @@
+import positions from '../../../test/fixtures/positions.json';
 import { normalizeSignedDegrees } from './angle';
 import { computeAscendant } from './ascendant';
-import positions from '../../../test/fixtures/positions.json';
 
 const INSTANT = Date.parse('1990-05-14T01:00:00Z');
 const NON_POLAR_CASES = positions.cases.filter(({ latitude }) => Math.abs(latitude) < 66);

@@ -1,12 +1,12 @@
 import { nutation } from 'astronomia/nutation';
 
 import type { Coordinates } from '../location';
+import type { Instant } from '../time/instant';
 import { normalizeDegrees, toDegrees, toRadians } from './angle';
 import { computeAyanamsa } from './ayanamsa';
 import { computeEarthOrientation } from './earth-orientation';
 import { computeRightAscension } from './equatorial';
 import { assertCoordinates, assertEphemerisInstant } from './validation';
-import type { Instant } from '../time/instant';
 
 /** Returns the sidereal longitude of the ecliptic's eastern intersection with the horizon, in degrees [0, 360). */
 export function computeAscendant(instant: Instant, coordinates: Coordinates): number {

@@ -1,5 +1,5 @@
-import { computeAyanamsa } from './ayanamsa';
 import positions from '../../../test/fixtures/positions.json';
+import { computeAyanamsa } from './ayanamsa';
 
 describe('computeAyanamsa', () => {
   it('is within 0.01 arcseconds of Swiss Ephemeris', () => {

@@ -1,6 +1,6 @@
+import type { Instant } from '../time/instant';
 import { toJulianCenturies } from './time-scales';
 import { assertEphemerisInstant } from './validation';
-import type { Instant } from '../time/instant';
 
 /** The Lahiri ayanamsa at J2000, in degrees. */
 const J2000_AYANAMSA = 23.857092;

@@ -1,9 +1,9 @@
 import { meanObliquity, type nutation } from 'astronomia/nutation';
 import { mean as computeMeanSiderealSeconds } from 'astronomia/sidereal';
 
+import type { Instant } from '../time/instant';
 import { toRadians } from './angle';
 import { toJulianDay } from './time-scales';
-import type { Instant } from '../time/instant';
 
 const SIDEREAL_SECONDS_PER_DEGREE = 240;
 

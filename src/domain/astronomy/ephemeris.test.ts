@@ -1,7 +1,7 @@
+import positions from '../../../test/fixtures/positions.json';
 import { normalizeSignedDegrees } from './angle';
 import { computeSiderealLongitude, isRetrograde } from './ephemeris';
 import { PLANETS } from './planet';
-import positions from '../../../test/fixtures/positions.json';
 
 /** The planets whose light the Sun's gravity deflects, which the ephemeris does not model. */
 const DEFLECTED_PLANETS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'];

@@ -1,3 +1,4 @@
+import { type Instant, MS_PER_MINUTE } from '../time/instant';
 import { normalizeDegrees, normalizeSignedDegrees } from './angle';
 import { evaluateAyanamsa } from './ayanamsa';
 import { computePlanetLongitude, computeSunLongitude } from './geocentric-longitude';
@@ -6,7 +7,6 @@ import type { Planet } from './planet';
 import { toJulianCenturies } from './time-scales';
 import { assertEphemerisInstant } from './validation';
 import { ORBITS } from './vsop87';
-import { type Instant, MS_PER_MINUTE } from '../time/instant';
 
 /** The step on each side of the central difference that gives the direction of motion. */
 const DIFFERENCE_STEP_MS = 10 * MS_PER_MINUTE;

@@ -1,8 +1,8 @@
-import { findSolarNoon, findSunrise, findSunset } from './sun-events';
 import sunEvents from '../../../test/fixtures/sun-events.json';
 import { PUNE, TROMSO } from '../../../test/support/cities';
 import { MS_PER_DAY, MS_PER_HOUR, roundToMinute } from '../time/instant';
 import { toInstant } from '../time/time-zone';
+import { findSolarNoon, findSunrise, findSunset } from './sun-events';
 
 const PUNE_NOON = Date.parse('2027-01-14T07:13:00Z');
 

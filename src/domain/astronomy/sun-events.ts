@@ -1,9 +1,9 @@
 import type { Coordinates } from '../location';
+import { type Instant, MS_PER_DAY } from '../time/instant';
 import { ARCSECONDS_PER_DEGREE, normalizeSignedDegrees, toDegrees, toRadians } from './angle';
 import { type ApparentSun, computeApparentSun, extrapolateLongitude } from './apparent-sun';
 import { computeDeclination, computeRightAscension } from './equatorial';
 import { assertCoordinates, assertEphemerisInstant, assertLongitude } from './validation';
-import { type Instant, MS_PER_DAY } from '../time/instant';
 
 const MS_PER_HOUR_ANGLE_DEGREE = MS_PER_DAY / 360;
 const SIDEREAL_RADIANS_PER_DAY = toRadians(360.985647);

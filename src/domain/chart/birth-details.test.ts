@@ -1,5 +1,5 @@
-import { getBirthInstant, listHistoricOffsets, resolveBirth } from './birth-details';
 import { PUNE } from '../../../test/support/cities';
+import { getBirthInstant, listHistoricOffsets, resolveBirth } from './birth-details';
 
 const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
 

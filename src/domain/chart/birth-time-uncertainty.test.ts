@@ -1,5 +1,5 @@
-import { listAlternativeMahadashaLords, listAlternativeMoonSigns } from './birth-time-uncertainty';
 import { PUNE } from '../../../test/support/cities';
+import { listAlternativeMahadashaLords, listAlternativeMoonSigns } from './birth-time-uncertainty';
 
 const INSTANT = Date.parse('2027-01-01');
 

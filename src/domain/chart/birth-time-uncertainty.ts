@@ -1,10 +1,10 @@
-import { type BirthDetails, getBirthInstant } from './birth-details';
-import { computeMahadashas, findActiveDasha, listDashaLordsFrom } from './dasha';
-import { getSign } from './zodiac';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import type { Planet } from '../astronomy/planet';
 import type { ClockTime } from '../time/civil-date';
 import type { Instant } from '../time/instant';
+import { type BirthDetails, getBirthInstant } from './birth-details';
+import { computeMahadashas, findActiveDasha, listDashaLordsFrom } from './dasha';
+import { getSign } from './zodiac';
 
 const EARLIEST_TIME: ClockTime = '00:00';
 const LATEST_TIME: ClockTime = '23:59';

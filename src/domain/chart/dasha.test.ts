@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { computeMahadashas, findActiveDasha, getCycleAt } from './dasha';
 import dashas from '../../../test/fixtures/dashas.json';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import { MS_PER_HOUR } from '../time/instant';
+import { computeMahadashas, findActiveDasha, getCycleAt } from './dasha';
 
 const TOLERANCE_MS = 4 * MS_PER_HOUR;
 const BIRTH_INSTANT = Date.parse('1990-05-14T01:00Z');

@@ -1,7 +1,7 @@
 import { getCyclicItem, getItem } from '../array';
-import { getNakshatra, getNakshatraFraction } from './zodiac';
 import type { Planet } from '../astronomy/planet';
 import { containsInstant, type Instant, type Interval, MS_PER_DAY } from '../time/instant';
+import { getNakshatra, getNakshatraFraction } from './zodiac';
 
 export interface DashaPeriod extends Interval {
   lord: Planet;

@@ -1,6 +1,6 @@
+import type { Planet } from '../astronomy/planet';
 import { getRelation } from './relations';
 import { getHouse, getSignLord } from './zodiac';
-import type { Planet } from '../astronomy/planet';
 
 export type Dignity = 'exalted' | 'debilitated' | 'own' | 'friendly' | 'neutral' | 'enemy';
 

@@ -1,5 +1,5 @@
-import { computeNatalChart } from './natal-chart';
 import { PUNE } from '../../../test/support/cities';
+import { computeNatalChart } from './natal-chart';
 
 // The expected values follow from the first case of test/fixtures/positions.json.
 const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };

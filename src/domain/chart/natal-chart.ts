@@ -1,10 +1,10 @@
-import { type BirthDetails, getBirthInstant, getBirthOffsetSeconds } from './birth-details';
-import { type Dignity, getDignity } from './dignity';
-import { getHouse, getNakshatra, getPada, getSign } from './zodiac';
 import { computeAscendant } from '../astronomy/ascendant';
 import { computeSiderealLongitude, isRetrograde } from '../astronomy/ephemeris';
 import { type Planet, PLANETS } from '../astronomy/planet';
 import type { Instant } from '../time/instant';
+import { type BirthDetails, getBirthInstant, getBirthOffsetSeconds } from './birth-details';
+import { type Dignity, getDignity } from './dignity';
+import { getHouse, getNakshatra, getPada, getSign } from './zodiac';
 
 export interface Ascendant {
   /** Sidereal degrees in [0, 360). */

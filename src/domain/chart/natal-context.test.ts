@@ -1,5 +1,5 @@
-import { createNatalContext } from './natal-context';
 import { PUNE } from '../../../test/support/cities';
+import { createNatalContext } from './natal-context';
 
 const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
 

@@ -1,8 +1,8 @@
+import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import { type BirthDetails, getBirthInstant } from './birth-details';
 import { listAlternativeMoonSigns } from './birth-time-uncertainty';
 import { computeMahadashas, type Mahadasha } from './dasha';
 import { getNakshatra, getSign } from './zodiac';
-import { computeSiderealLongitude } from '../astronomy/ephemeris';
 
 /** The values of a natal chart on which scores and Moon factors depend. */
 export interface NatalContext {

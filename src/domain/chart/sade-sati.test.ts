@@ -1,6 +1,6 @@
 import { createRange } from '../array';
-import { computeSadeSati, listSadeSatiCycles } from './sade-sati';
 import { MS_PER_DAY } from '../time/instant';
+import { computeSadeSati, listSadeSatiCycles } from './sade-sati';
 
 // The expected dates are UTC dates of test/fixtures/saturn-ingresses.json.
 const SCORPIO = 8;

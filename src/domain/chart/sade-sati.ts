@@ -1,6 +1,4 @@
 import { getItem } from '../array';
-import { SATURN_STAYS, TABULATED_INTERVAL } from './saturn-stays';
-import { getHouse } from './zodiac';
 import {
   computeElapsedPercent,
   containsInstant,
@@ -9,6 +7,8 @@ import {
   type Interval,
   MS_PER_DAY,
 } from '../time/instant';
+import { SATURN_STAYS, TABULATED_INTERVAL } from './saturn-stays';
+import { getHouse } from './zodiac';
 
 export type SadeSatiPhase = 'rising' | 'peak' | 'setting';
 

@@ -1,9 +1,9 @@
-import ingresses from './saturn-ingresses.generated.json';
-import { SATURN_STAYS } from './saturn-stays';
-import { getSign } from './zodiac';
 import referenceIngresses from '../../../test/fixtures/saturn-ingresses.json';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/instant';
+import ingresses from './saturn-ingresses.generated.json';
+import { SATURN_STAYS } from './saturn-stays';
+import { getSign } from './zodiac';
 
 function computeSaturnSign(instant) {
   return getSign(computeSiderealLongitude('saturn', instant));

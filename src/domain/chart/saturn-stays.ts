@@ -1,6 +1,6 @@
 import { getItem } from '../array';
-import saturnIngresses from './saturn-ingresses.generated.json';
 import type { Instant, Interval } from '../time/instant';
+import saturnIngresses from './saturn-ingresses.generated.json';
 
 /** Saturn's entry into sign, in direct or retrograde motion. */
 export interface SaturnIngress {

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import birthTimes from '../../../test/fixtures/birth-times.json';
 import { MS_PER_HOUR, MS_PER_MINUTE } from './instant';
 import {
   getDateInterval,
@@ -10,7 +11,6 @@ import {
   toInstant,
   toLocalDateTime,
 } from './time-zone';
-import birthTimes from '../../../test/fixtures/birth-times.json';
 
 describe('resolveLocalDateTime', () => {
   it.each(birthTimes.cases)(

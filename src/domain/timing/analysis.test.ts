@@ -1,7 +1,7 @@
-import { findBestWindows } from './analysis';
-import { ALL_HOURS, DEFAULT_ACTIVE_HOURS } from './hour-range';
 import { DELHI, TROMSO } from '../../../test/support/cities';
 import { computeMahadashas } from '../chart/dasha';
+import { findBestWindows } from './analysis';
+import { ALL_HOURS, DEFAULT_ACTIVE_HOURS } from './hour-range';
 
 // The supportive scores for communication in Delhi on Monday 2022-01-24, by hora index:
 // 0 scores 80, 4 scores 70, 9 scores 65, 11 scores 70 and 13 scores 75.

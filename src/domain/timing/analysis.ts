@@ -1,9 +1,9 @@
+import { addDays, type CivilDate } from '../time/civil-date';
+import { toLocalDateTime } from '../time/time-zone';
 import { searchCandidates } from './candidates';
 import { listSupportedDates } from './date-range';
 import { countMoonFactors } from './moon-factors';
 import { EXTENSION_DAYS, selectWindows, type TimingWindow, type WindowQuery } from './windows';
-import { addDays, type CivilDate } from '../time/civil-date';
-import { toLocalDateTime } from '../time/time-zone';
 
 /** Numbers of civil dates, starting with today. */
 export const ANALYSIS_RANGES = [1, 7, 30] as const;

@@ -1,10 +1,10 @@
 import type { Location } from '../location';
+import type { CivilDate } from '../time/civil-date';
+import { type Instant, type Interval, MS_PER_MINUTE } from '../time/instant';
 import { getDateRangeInterval } from './date-range';
 import { type HourRange, listHourIntervals } from './hour-range';
 import type { Segment } from './segment';
 import { listVedicDays } from './vedic-day';
-import type { CivilDate } from '../time/civil-date';
-import { type Instant, type Interval, MS_PER_MINUTE } from '../time/instant';
 
 /** The part of segment that is in the future, on one civil date and within the searched hours. */
 export interface Candidate extends Interval {

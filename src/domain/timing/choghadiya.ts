@@ -1,8 +1,8 @@
 import { createRange, getCyclicItem, getItem } from '../array';
+import type { Interval } from '../time/instant';
 import { getDayPart, type SunEvents } from './day-grid';
 import { findInauspiciousPeriodName, type InauspiciousPeriodName } from './inauspicious-period';
 import type { Quality } from './quality';
-import type { Interval } from '../time/instant';
 
 export const CHOGHADIYA_NAMES = ['amrit', 'shubh', 'labh', 'char', 'rog', 'kaal', 'udveg'] as const;
 

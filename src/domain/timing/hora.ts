@@ -1,7 +1,7 @@
 import { createRange, getCyclicItem } from '../array';
-import { getDayPart, type SunEvents } from './day-grid';
 import type { HoraLord } from '../astronomy/planet';
 import type { Interval } from '../time/instant';
+import { getDayPart, type SunEvents } from './day-grid';
 
 export interface Hora extends Interval {
   /** 0 to 23, counted from sunrise. */

@@ -1,10 +1,10 @@
+import type { NatalContext } from '../chart/natal-context';
+import { type CivilDate, type CivilMonth, listMonthDates } from '../time/civil-date';
+import { toInstant, toLocalDateTime } from '../time/time-zone';
 import { getDateRangeInterval } from './date-range';
 import { computeMoonFactors, rateMoonFactors } from './moon-factors';
 import { listMoonPhases, type MoonPhase } from './moon-phase';
 import type { Signal } from './score';
-import type { NatalContext } from '../chart/natal-context';
-import { type CivilDate, type CivilMonth, listMonthDates } from '../time/civil-date';
-import { toInstant, toLocalDateTime } from '../time/time-zone';
 
 export interface MonthDay {
   date: CivilDate;

@@ -1,5 +1,5 @@
-import { computeMoonFactors, findChandrashtama, rateMoonFactors } from './moon-factors';
 import { roundToMinute } from '../time/instant';
+import { computeMoonFactors, findChandrashtama, rateMoonFactors } from './moon-factors';
 
 // The Moon is in nakshatra 26 and in Pisces, which it leaves at 2027-01-15T18:21Z.
 const INSTANT = Date.parse('2027-01-14T04:30Z');

@@ -1,12 +1,12 @@
 import { getItem } from '../array';
-import { listArcTransits } from './angle-division';
-import { PANCHANGA_DIVISIONS } from './panchanga';
-import type { Quality } from './quality';
-import type { Signal } from './score';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import type { NatalContext } from '../chart/natal-context';
 import { getHouse, getNakshatra, getSign } from '../chart/zodiac';
 import { type Instant, type Interval, MS_PER_DAY } from '../time/instant';
+import { listArcTransits } from './angle-division';
+import { PANCHANGA_DIVISIONS } from './panchanga';
+import type { Quality } from './quality';
+import type { Signal } from './score';
 
 export interface Tarabala {
   /** 1 (Janma) to 9 (Parama Mitra). */

@@ -1,5 +1,5 @@
-import { computeMoonElongation, listMoonPhases } from './moon-phase';
 import { roundToMinute } from '../time/instant';
+import { computeMoonElongation, listMoonPhases } from './moon-phase';
 
 const NEW_MOON = Date.parse('2024-04-08T18:21Z');
 const FULL_MOON = Date.parse('2024-04-23T23:49Z');

@@ -1,7 +1,7 @@
-import { listArcTransits } from './angle-division';
 import { normalizeDegrees } from '../astronomy/angle';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import { containsInstant, type Instant, type Interval } from '../time/instant';
+import { listArcTransits } from './angle-division';
 
 export type MoonPhase = 'new' | 'full';
 

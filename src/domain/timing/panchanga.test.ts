@@ -1,6 +1,6 @@
-import { computePanchanga, getKaranaName, getPaksha, listPanchangaElements } from './panchanga';
 import panchangaFixture from '../../../test/fixtures/panchanga.json';
 import { roundToMinute } from '../time/instant';
+import { computePanchanga, getKaranaName, getPaksha, listPanchangaElements } from './panchanga';
 
 const ELEMENT_NAMES = ['tithi', 'nakshatra', 'yoga', 'karana', 'moonSign'];
 

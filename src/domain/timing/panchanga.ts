@@ -1,4 +1,7 @@
 import { getCyclicItem } from '../array';
+import { normalizeDegrees } from '../astronomy/angle';
+import { computeSiderealLongitude } from '../astronomy/ephemeris';
+import type { Instant, Interval } from '../time/instant';
 import {
   type AngleDivision,
   type ArcTransit,
@@ -6,9 +9,6 @@ import {
   listArcTransits,
 } from './angle-division';
 import { MOON_ELONGATION } from './moon-phase';
-import { normalizeDegrees } from '../astronomy/angle';
-import { computeSiderealLongitude } from '../astronomy/ephemeris';
-import type { Instant, Interval } from '../time/instant';
 
 export type PanchangaElement = ArcTransit;
 

@@ -1,5 +1,5 @@
-import { scoreSegment } from './score';
 import { computeMahadashas } from '../chart/dasha';
+import { scoreSegment } from './score';
 
 const MOON_LONGITUDES_BY_DASHA_LORD = { ketu: 0, moon: 41, mercury: 107 };
 

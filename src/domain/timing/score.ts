@@ -1,10 +1,10 @@
-import { type Category, CATEGORY_PLANETS } from './category';
-import { CHOGHADIYA_QUALITIES } from './choghadiya';
-import type { Segment } from './segment';
 import type { HoraLord, Planet } from '../astronomy/planet';
 import { findActiveDasha } from '../chart/dasha';
 import type { NatalContext } from '../chart/natal-context';
 import { getRelation } from '../chart/relations';
+import { type Category, CATEGORY_PLANETS } from './category';
+import { CHOGHADIYA_QUALITIES } from './choghadiya';
+import type { Segment } from './segment';
 
 export const SIGNALS = ['supportive', 'neutral', 'care'] as const;
 

@@ -1,8 +1,8 @@
+import type { NatalContext } from '../chart/natal-context';
 import type { Category } from './category';
 import type { Hora } from './hora';
 import { type ScoredSegment, scoreSegment } from './score';
 import type { VedicDay } from './vedic-day';
-import type { NatalContext } from '../chart/natal-context';
 
 export interface ScoredHora extends Hora {
   /** Two segments when a choghadiya boundary halves the hora, otherwise one. */

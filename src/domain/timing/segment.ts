@@ -1,9 +1,9 @@
-import type { Choghadiya, ChoghadiyaName } from './choghadiya';
-import type { Hora } from './hora';
-import type { InauspiciousPeriodName } from './inauspicious-period';
 import type { HoraLord } from '../astronomy/planet';
 import type { CivilDate } from '../time/civil-date';
 import type { Interval } from '../time/instant';
+import type { Choghadiya, ChoghadiyaName } from './choghadiya';
+import type { Hora } from './hora';
+import type { InauspiciousPeriodName } from './inauspicious-period';
 
 /** The intersection of one hora and one choghadiya: the unit that is scored. */
 export interface Segment extends Interval {

@@ -1,6 +1,6 @@
-import { listScoredSegments, scoreInstant } from './timing-context';
 import { DELHI, TROMSO } from '../../../test/support/cities';
 import { computeMahadashas } from '../chart/dasha';
+import { listScoredSegments, scoreInstant } from './timing-context';
 
 const NATAL_IN_MOON_DASHA = { mahadashas: computeMahadashas(Date.parse('2020-01-01'), 41) };
 const CONTEXT = { location: DELHI, natal: NATAL_IN_MOON_DASHA };

@@ -1,9 +1,9 @@
 import type { NatalContext } from '../chart/natal-context';
 import type { Location } from '../location';
+import { containsInstant, type Instant, intersectIntervals, type Interval } from '../time/instant';
 import type { Category } from './category';
 import { type ScoredSegment, scoreSegment } from './score';
 import { findVedicDay, listVedicDays } from './vedic-day';
-import { containsInstant, type Instant, intersectIntervals, type Interval } from '../time/instant';
 
 /** The inputs of a score other than the time and the category. */
 export interface TimingContext {

@@ -1,16 +1,16 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
 
+import { DELHI, LONDON, PUNE, TROMSO } from '../../../test/support/cities';
+import { computeMahadashas } from '../chart/dasha';
+import { addDays, decodeFromUtc } from '../time/civil-date';
+import { intersectIntervals } from '../time/instant';
+import { toLocalDateTime } from '../time/time-zone';
 import { findBestWindows } from './analysis';
 import { CATEGORIES } from './category';
 import { ALL_HOURS, DEFAULT_ACTIVE_HOURS, WORK_HOURS } from './hour-range';
 import { scoreInstant } from './timing-context';
 import { computeVedicDay } from './vedic-day';
 import { findNearestBetterWindow, findNextSupportiveWindow } from './windows';
-import { DELHI, LONDON, PUNE, TROMSO } from '../../../test/support/cities';
-import { computeMahadashas } from '../chart/dasha';
-import { addDays, decodeFromUtc } from '../time/civil-date';
-import { intersectIntervals } from '../time/instant';
-import { toLocalDateTime } from '../time/time-zone';
 
 const CHATHAM = { latitude: -44, longitude: -176.58, timeZone: 'Pacific/Chatham' };
 const REYKJAVIK = { latitude: 64.15, longitude: -21.94, timeZone: 'Atlantic/Reykjavik' };

@@ -1,6 +1,6 @@
-import { computeVedicDay } from './vedic-day';
 import sunEventsFixture from '../../../test/fixtures/sun-events.json';
 import { DELHI } from '../../../test/support/cities';
+import { computeVedicDay } from './vedic-day';
 
 const hasAllEvents = ({ sunrise, sunset, nextSunrise }) =>
   Boolean(sunrise && sunset && nextSunrise);

@@ -1,6 +1,6 @@
-import { computeVedicDay, findVedicDay, listVedicDays } from './vedic-day';
 import { DELHI, PUNE, TROMSO } from '../../../test/support/cities';
 import { roundToMinute } from '../time/instant';
+import { computeVedicDay, findVedicDay, listVedicDays } from './vedic-day';
 
 const APIA = { latitude: -13.83, longitude: -171.77, timeZone: 'Pacific/Apia' };
 const CHATHAM = { latitude: -44, longitude: -176.58, timeZone: 'Pacific/Chatham' };

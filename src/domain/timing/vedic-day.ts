@@ -1,15 +1,15 @@
 import { createRange, getItem } from '../array';
+import { HORA_LORDS, type HoraLord } from '../astronomy/planet';
 import { findSolarNoon, findSunrise, findSunset } from '../astronomy/sun-events';
 import type { Location } from '../location';
+import { addDays, type CivilDate, countDaysBetween, getWeekday } from '../time/civil-date';
+import { type Instant, type Interval, MS_PER_DAY } from '../time/instant';
+import { getDateInterval, toLocalDateTime } from '../time/time-zone';
 import { type Choghadiya, computeChoghadiyas } from './choghadiya';
 import { getDayPart, type SunEvents } from './day-grid';
 import { computeHoras, type Hora } from './hora';
 import type { InauspiciousPeriod } from './inauspicious-period';
 import { computeSegments, type Segment } from './segment';
-import { HORA_LORDS, type HoraLord } from '../astronomy/planet';
-import { addDays, type CivilDate, countDaysBetween, getWeekday } from '../time/civil-date';
-import { type Instant, type Interval, MS_PER_DAY } from '../time/instant';
-import { getDateInterval, toLocalDateTime } from '../time/time-zone';
 
 /** The day from one sunrise to the next. Every list is in time order. */
 export interface VedicDay extends SunEvents {

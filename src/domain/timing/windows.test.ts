@@ -1,11 +1,11 @@
+import { DELHI, TROMSO } from '../../../test/support/cities';
+import { computeMahadashas } from '../chart/dasha';
 import { ALL_HOURS, DEFAULT_ACTIVE_HOURS } from './hour-range';
 import {
   findNearestBetterWindow,
   findNextSupportiveWindow,
   listSupportiveWindows,
 } from './windows';
-import { DELHI, TROMSO } from '../../../test/support/cities';
-import { computeMahadashas } from '../chart/dasha';
 
 // The supportive windows for communication in Delhi on Monday 2022-01-24, by hora index:
 // 0 at 07:13-08:06, 4 at 10:47-11:13, 9 at 15:14-16:07, 11 at 17:00-17:54, 13 at 19:00-19:34.

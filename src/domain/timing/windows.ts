@@ -1,3 +1,6 @@
+import { addDays, type CivilDate } from '../time/civil-date';
+import type { Instant } from '../time/instant';
+import { toLocalDateTime } from '../time/time-zone';
 import { type Candidate, searchCandidates } from './candidates';
 import type { Category } from './category';
 import { listSupportedDates } from './date-range';
@@ -5,9 +8,6 @@ import type { HourRange } from './hour-range';
 import { computeMoonFactors, type MoonFactors } from './moon-factors';
 import { type ScoredSegment, scoreSegment } from './score';
 import { scoreInstant, type TimingContext } from './timing-context';
-import { addDays, type CivilDate } from '../time/civil-date';
-import type { Instant } from '../time/instant';
-import { toLocalDateTime } from '../time/time-zone';
 
 export interface WindowQuery {
   context: TimingContext;

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingHorizontal: 14, gap: 10 },
   horizontal: { flexDirection: 'row' },
   separator: { minWidth: 1, minHeight: 1 },
-  fact: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-start' },
+  fact: { minWidth: 72, flexGrow: 1, flexShrink: 1, justifyContent: 'flex-start' },
 });

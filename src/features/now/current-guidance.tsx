@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { outlookAtom } from './outlook';
 import { FactorSheet } from '../../components/factor-sheet';
 import { SignalBadge } from '../../components/signal-badge';
 import { SuggestedActions } from '../../components/suggested-actions';
@@ -11,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { outlookAtom } from './outlook';
 
 export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming }): ReactElement {
   const outlook = useAtomValue(outlookAtom);

@@ -4,8 +4,6 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { HoraDial } from './hora-dial';
-import { NowHeader } from './now-header';
 import type { City } from '../../domain/location';
 import type { Instant } from '../../domain/time/instant';
 import { formatCivilDate } from '../../i18n/format';
@@ -18,6 +16,8 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { PLANET_GRADIENTS, RADIUS, SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { HoraDial } from './hora-dial';
+import { NowHeader } from './now-header';
 
 const SUN_EVENT_WIDTH = 46;
 const MAXIMUM_DIAL_SIZE = 284;

@@ -3,6 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import type { Hora } from '../../domain/timing/hora';
+import type { ScoredSegment } from '../../domain/timing/score';
+import { t } from '../../i18n/i18n';
+import { getPlanetName } from '../../i18n/names';
+import { currentMinuteAtom } from '../../state/clock';
+import type { CurrentTiming } from '../../state/timing';
+import { GlyphPath } from '../../ui/planet-glyph';
+import { useTheme } from '../../ui/theme';
 import { DialFace } from './dial-face';
 import {
   createArcPath,
@@ -12,14 +20,6 @@ import {
   DIAL_VIEW_BOX,
   getDialPoint,
 } from './dial-geometry';
-import type { Hora } from '../../domain/timing/hora';
-import type { ScoredSegment } from '../../domain/timing/score';
-import { t } from '../../i18n/i18n';
-import { getPlanetName } from '../../i18n/names';
-import { currentMinuteAtom } from '../../state/clock';
-import type { CurrentTiming } from '../../state/timing';
-import { GlyphPath } from '../../ui/planet-glyph';
-import { useTheme } from '../../ui/theme';
 
 const PAST_OPACITY = 0.3;
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LocationSheet } from '../../components/location-sheet';
+import { HeaderActions } from '../../components/tab-header';
 import type { City } from '../../domain/location';
 import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -35,6 +36,7 @@ export function NowHeader({ city }: { city: City }): ReactElement {
           {formatCivilDate(today, 'weekdayLong')}
         </Text>
       </Touchable>
+      <HeaderActions />
       {sheet.isOpen && <LocationSheet onClose={sheet.close} />}
     </Row>
   );

@@ -5,11 +5,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CurrentFacts } from './current-facts';
-import { CurrentGuidance } from './current-guidance';
-import { DayTone } from './day-tone';
-import { HoraClock } from './hora-clock';
-import { NextHoras } from './next-horas';
 import { CityPrompt } from '../../components/city-prompt';
 import { GuidanceNote } from '../../components/guidance-note';
 import { PolarNotice } from '../../components/polar-notice';
@@ -20,6 +15,12 @@ import { currentCityAtom } from '../../state/location';
 import { currentTimingAtom } from '../../state/timing';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { PLANET_GRADIENTS } from '../../ui/theme';
+import { CurrentFacts } from './current-facts';
+import { CurrentGuidance } from './current-guidance';
+import { DayTone } from './day-tone';
+import { HoraClock } from './hora-clock';
+import { NextHoras } from './next-horas';
+import { NowActions } from './now-actions';
 
 export function NowScreen(): ReactElement {
   const city = useAtomValue(currentCityAtom);
@@ -39,6 +40,7 @@ export function NowScreen(): ReactElement {
         <HoraClock city={city} timing={timing} />
         <View style={SCREEN_CONTENT_STYLE}>
           <CurrentGuidance timing={timing} />
+          <NowActions />
           <CurrentFacts timing={timing} />
           <GuidanceNote />
           <DayTone dayLord={timing.day.dayLord} />

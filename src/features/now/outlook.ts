@@ -1,6 +1,5 @@
 import { atom } from 'jotai';
 
-import { upcomingSegmentsAtom } from './upcoming-segments';
 import { containsInstant, type Instant } from '../../domain/time/instant';
 import type { ScoredSegment } from '../../domain/timing/score';
 import { findNextSupportiveWindow } from '../../domain/timing/windows';
@@ -9,6 +8,7 @@ import { todayAtom } from '../../state/location';
 import { settingsAtom } from '../../state/settings';
 import { timeFormatterAtom } from '../../state/time-formatter';
 import { currentTimingAtom, timingContextAtom } from '../../state/timing';
+import { upcomingSegmentsAtom } from './upcoming-segments';
 
 function isRecommendable({ signal, inauspiciousPeriod }: ScoredSegment): boolean {
   return signal === 'supportive' && inauspiciousPeriod === null;
@@ -57,5 +57,5 @@ export const outlookAtom = atom((get): string | null => {
         time,
       })
     : t('now.outlook.supportiveUntil', { time });
-  return `${deadline} ${describeNextWindow(start)}`;
+  return `${deadline}\n${describeNextWindow(start)}`;
 });

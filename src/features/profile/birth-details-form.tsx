@@ -2,14 +2,6 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import {
-  type BirthFormValues,
-  createBirthFormValues,
-  toBirthDetails,
-  validateBirthForm,
-} from './birth-form-values';
-import { ChartPreview } from './chart-preview';
-import { UtcOffsetField } from './utc-offset-field';
 import { CityField } from '../../components/city-field';
 import { DateField } from '../../components/date-field';
 import { bindField, createFormValidator } from '../../components/form';
@@ -25,6 +17,14 @@ import { FieldRow } from '../../ui/field-row';
 import { Screen } from '../../ui/screen';
 import { SwitchRow } from '../../ui/switch-row';
 import { TextField } from '../../ui/text-field';
+import {
+  type BirthFormValues,
+  createBirthFormValues,
+  toBirthDetails,
+  validateBirthForm,
+} from './birth-form-values';
+import { ChartPreview } from './chart-preview';
+import { UtcOffsetField } from './utc-offset-field';
 
 const DEFAULT_PICKER_DATE = '1990-01-01';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { BirthDetailsForm } from './birth-details-form';
 import { t } from '../../i18n/i18n';
 import { Text } from '../../ui/text';
+import { BirthDetailsForm } from './birth-details-form';
 
 export function OnboardingBirthDetailsScreen(): ReactElement {
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { UtcOffsetSheet } from './utc-offset-sheet';
 import {
   type BirthDetails,
   listHistoricOffsets,
@@ -18,6 +17,7 @@ import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { SPACING } from '../../ui/theme';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { UtcOffsetSheet } from './utc-offset-sheet';
 
 interface UtcOffsetFieldProps {
   birth: BirthDetails;

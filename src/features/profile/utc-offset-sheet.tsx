@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { parseUtcOffset } from './parse-utc-offset';
 import { type BirthDetails, getBirthOffsetSeconds } from '../../domain/chart/birth-details';
 import { formatUtcOffset } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -9,6 +8,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { TextField } from '../../ui/text-field';
+import { parseUtcOffset } from './parse-utc-offset';
 
 interface UtcOffsetSheetProps {
   birth: BirthDetails;

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WelcomeIllustration } from './welcome-illustration';
 import { t } from '../../i18n/i18n';
 import type { RootScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -15,6 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { FONT_FAMILY } from '../../ui/typography';
+import { WelcomeIllustration } from './welcome-illustration';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const insets = useSafeAreaInsets();

@@ -24,9 +24,9 @@ export const location = {
   picker: {
     currentCityTitle: 'Current city',
     placeholder: 'Search for a town or city',
-    hintTitle: 'Any town, no connection needed',
+    hintTitle: 'Any town, even offline',
     hintMessage:
-      'Old names and other scripts work too, such as Bombay or पुणे. Add a region to narrow it down: “Salem, Oregon”.',
+      'Other scripts and old names, such as Bombay, work too. Add a region to narrow it down: “Salem, Oregon”.',
     noMatchTitle: 'No place by that name',
     noMatchMessage:
       'Check the spelling or try the nearest town. For a small village, enter its coordinates.',

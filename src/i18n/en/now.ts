@@ -7,6 +7,8 @@ export const now = {
   sunset: 'Sunset {{time}}',
   dial: 'Dial of today’s planetary hours, from sunrise to sunrise. This is hour {{ordinal}} of 24, ruled by {{planet}}.',
   why: 'Why',
+  findTime: 'Find a good time',
+  share: 'Share',
   inauspiciousHeadline: 'Finish now, begin later.',
   headlines: {
     sun: {

@@ -22,6 +22,14 @@ export async function openPreview(
   }
 }
 
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
 async function pickValue(page: Page, fieldLabel: string, inputType: string, value: string) {
   await page.getByRole('button', { name: createPrefixPattern(fieldLabel) }).click();
   const input = page.locator(`input[type=${inputType}]`);

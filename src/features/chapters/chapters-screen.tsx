@@ -1,0 +1,3 @@
+export function ChaptersScreen(): null {
+  return null;
+}

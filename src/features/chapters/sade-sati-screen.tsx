@@ -1,0 +1,3 @@
+export function SadeSatiScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MonthPlannerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditJournalEntryScreen(): null {
+  return null;
+}

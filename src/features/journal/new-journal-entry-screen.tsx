@@ -1,0 +1,3 @@
+export function NewJournalEntryScreen(): null {
+  return null;
+}

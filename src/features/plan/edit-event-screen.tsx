@@ -1,0 +1,3 @@
+export function EditEventScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewEventScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BirthDetailsScreen(): null {
+  return null;
+}

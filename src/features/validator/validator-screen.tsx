@@ -1,0 +1,3 @@
+export function ValidatorScreen(): null {
+  return null;
+}
