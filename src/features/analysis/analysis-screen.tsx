@@ -1,3 +1,28 @@
-export function AnalysisScreen(): null {
-  return null;
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { CityPrompt } from '../../components/city-prompt';
+import { currentCityAtom } from '../../state/location';
+import { Screen } from '../../ui/screen';
+import { editedAnalysisAtom } from './analysis-atoms';
+import { AnalysisForm } from './analysis-form';
+import { AnalysisHistory } from './analysis-history';
+
+export function AnalysisScreen(): ReactElement {
+  const city = useAtomValue(currentCityAtom);
+  const editedAnalysis = useAtomValue(editedAnalysisAtom);
+
+  if (!city) {
+    return (
+      <Screen>
+        <CityPrompt />
+        <AnalysisHistory />
+      </Screen>
+    );
+  }
+  return (
+    <AnalysisForm key={editedAnalysis?.id} city={city} editedAnalysis={editedAnalysis}>
+      <AnalysisHistory />
+    </AnalysisForm>
+  );
 }

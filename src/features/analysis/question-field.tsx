@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MAXIMUM_QUESTION_LENGTH } from '../../database/limits';
+import { t } from '../../i18n/i18n';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+export const EXAMPLE_QUESTIONS = t('analysis.form.examples', { returnObjects: true });
+
+interface QuestionFieldProps {
+  value: string;
+  error: string | undefined;
+  onChange(question: string): void;
+}
+
+/** The input has no maxLength, which would truncate pasted text without a message. */
+export function QuestionField({ value, error, onChange }: QuestionFieldProps): ReactElement {
+  const { length } = value.trim();
+  return (
+    <Column gap="xs">
+      <TextField
+        multiline
+        label={t('analysis.form.question')}
+        placeholder={t('analysis.form.questionPlaceholder')}
+        hint={t('analysis.form.questionCounter', { length, maximum: MAXIMUM_QUESTION_LENGTH })}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        value={value}
+        error={error}
+        onChange={onChange}
+      />
+      {length === 0 && <ExampleQuestions onSelect={onChange} />}
+    </Column>
+  );
+}
+
+function ExampleQuestions({ onSelect }: { onSelect(question: string): void }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {EXAMPLE_QUESTIONS.map((question) => (
+        <Touchable
+          key={question}
+          aria-label={t('analysis.form.example', { question })}
+          onPress={() => onSelect(question)}
+        >
+          <View style={[styles.example, { backgroundColor: `${colors.accent}14` }]}>
+            <Text variant="label" color="accent">
+              {t('analysis.quotation', { question })}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  scrollContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  example: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.input,
+  },
+});
