@@ -33,6 +33,10 @@ export function getEvent(database: Database, id: string): PlannedEvent | null {
   return database.select().from(eventsTable).where(eq(eventsTable.id, id)).get() ?? null;
 }
 
+export function hasEvents(database: Database): boolean {
+  return database.select({ id: eventsTable.id }).from(eventsTable).limit(1).get() !== undefined;
+}
+
 /** Inserts event, or replaces the event that has its id. */
 export function saveEvent(database: Database, event: PlannedEvent): void {
   saveEvents(database, [event]);

@@ -1,10 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AlertsScreen } from '../features/alerts/alerts-screen';
 import { AnalysisResultScreen } from '../features/analysis/analysis-result-screen';
@@ -35,6 +35,7 @@ import { onboardingStepAtom } from '../state/profile';
 import { FONT_FAMILY } from '../ui/typography';
 import { TabNavigator } from './tab-navigator';
 import { useNavigationTheme } from './use-navigation-theme';
+import { useNotifications } from './use-notifications';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -49,8 +50,17 @@ const HEADERLESS: NativeStackNavigationOptions = { headerShown: false };
 export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const onboardingStep = useAtomValue(onboardingStepAtom);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useNotifications(navigationRef, isReady);
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         screenOptions={({ route }) => ({
           ...SCREEN_OPTIONS,
