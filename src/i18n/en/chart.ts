@@ -1,1 +1,88 @@
-export const chart = {} as const;
+import { placements } from './placements';
+
+export const chart = {
+  owner: '{{name}}’s chart',
+  headline: '{{ascendant}} rising, {{moonSign}} Moon',
+  headlineWithoutTime: '{{moonSign}} Moon',
+  birthDateTime: '{{date}}, {{time}}',
+  timeUnknown: 'time unknown',
+  unknownTime: {
+    title: 'Birth time unknown',
+    message:
+      'The planets are placed for noon. The ascendant, houses and navamsa need a birth time.',
+    alternativeMoonSign: 'The Moon changed sign that day, so yours may be {{sign}} instead.',
+    action: 'Add birth time',
+  },
+  styles: { label: 'Chart style', north: 'North', south: 'South' },
+  divisions: { label: 'Chart shown', birth: 'Birth', navamsa: 'Navamsa' },
+  diagram: {
+    names: { birth: 'birth chart', navamsa: 'navamsa chart' },
+    description: '{{style}} Indian {{name}}, with the ascendant in {{sign}}',
+    descriptionWithoutTime: '{{style}} Indian {{name}}, with signs only',
+    ascendant: 'Ascendant',
+    ascendantAbbreviation: 'Asc',
+    houseAbbreviation: 'H{{house}}',
+    retrogradeAbbreviation: 'R',
+    signsOnly: 'Signs only',
+    atNoon: 'Planets at noon',
+    planetAbbreviations: {
+      sun: 'Su',
+      moon: 'Mo',
+      mars: 'Ma',
+      mercury: 'Me',
+      jupiter: 'Ju',
+      venus: 'Ve',
+      saturn: 'Sa',
+      rahu: 'Ra',
+      ketu: 'Ke',
+    },
+    signAbbreviations: [
+      'Ari',
+      'Tau',
+      'Gem',
+      'Can',
+      'Leo',
+      'Vir',
+      'Lib',
+      'Sco',
+      'Sag',
+      'Cap',
+      'Aqu',
+      'Pis',
+    ],
+  },
+  legend: {
+    north: 'Numbers are signs, from 1 for Aries. The first house is at the top.',
+    northWithoutTime: 'Your Moon sign is at the top, and the others follow anticlockwise.',
+    south: 'Signs keep their places, and houses run clockwise from the ascendant.',
+    southWithoutTime: 'Signs keep their places, and run clockwise.',
+    hint: 'R marks a retrograde planet. Tap any planet to read about it.',
+  },
+  inSign: 'in {{sign}}',
+  planetInSign: '{{planet}} in {{sign}}',
+  house: 'House {{house}}',
+  retrograde: 'Retrograde',
+  alternativeSign: 'May be in {{sign}}',
+  sameSignInBothCharts: 'Same sign as at birth',
+  detail: {
+    navamsaTitle: '{{planet}} in {{sign}} navamsa',
+    navamsaNote:
+      'The navamsa is read as the inner side of a planet: how it matures, and how it shows in close partnership.',
+    uncertainMoon:
+      'The Moon moves about 13° a day, so without a birth time its degree and nakshatra are approximate.',
+    sign: 'Sign',
+    dignity: 'Dignity',
+    motion: 'Motion',
+    nakshatraWithPada: '{{nakshatra}}, pada {{pada}}',
+    companions: 'Together in {{sign}}',
+  },
+  westernSign: {
+    title: 'Why your Western Sun sign may differ',
+    different:
+      'A Western chart for this moment puts your Sun in {{westernSign}}. Here it is in {{sign}}.',
+    same: 'Your Sun is in {{sign}} in both systems, though most people’s moves back one sign.',
+    explanation:
+      'Western signs follow the seasons and Vedic signs follow the stars. The two have drifted about 24° apart, so the same sky gets different names.',
+  },
+  placements,
+} as const;

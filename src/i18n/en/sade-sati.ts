@@ -31,17 +31,21 @@ export const sadeSati = {
   nextStart: 'The next begins in {{date}}.',
   firstStart: 'Your first begins in {{date}}.',
   progress: 'Sade Sati progress',
-  alternative: {
-    title: 'Your Moon may be in {{sign}}',
-    active: 'If so, Sade Sati is active: {{phase}}.',
-    paused: 'If so, Sade Sati is paused.',
-    inactive: 'If so, Sade Sati is not active.',
+  alternatives: {
+    rising: 'If your Moon is in {{sign}} instead, Sade Sati is in its rising phase.',
+    peak: 'If your Moon is in {{sign}} instead, Sade Sati is in its peak phase.',
+    setting: 'If your Moon is in {{sign}} instead, Sade Sati is in its setting phase.',
+    paused: 'If your Moon is in {{sign}} instead, Sade Sati is paused.',
+    inactive: 'If your Moon is in {{sign}} instead, Sade Sati is not active.',
   },
+  headline: 'A season for growing steadier',
   introduction:
     'Saturn takes about seven and a half years to cross your Moon sign, {{sign}}, and the sign on either side. It comes to everyone, roughly every thirty years.',
   phasesTitle: 'The three phases',
   saturnInSign: 'Saturn in {{sign}}',
   cyclesTitle: 'Across your lifetime',
-  cyclesLink: 'All cycles',
+  nextCycle: 'Next',
   gap: 'Pause',
+  retrogradeNote:
+    'Saturn appears to move backwards for part of each year, so a phase can pause or return.',
 } as const;

@@ -1,0 +1,101 @@
+import { useAtomValue } from 'jotai';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { SadeSatiState } from '../../domain/chart/sade-sati';
+import { t } from '../../i18n/i18n';
+import { getSignName } from '../../i18n/names';
+import { useTimeFormatter } from '../../state/time-formatter';
+import { Badge } from '../../ui/badge';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { PlanetAvatar } from '../../ui/planet-glyph';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import {
+  alternativeSadeSatiAtom,
+  birthInstantAtom,
+  currentSadeSatiCycleAtom,
+  sadeSatiAtom,
+} from './chapters-state';
+import { SadeSatiProgress } from './sade-sati-progress';
+
+function useSummary(state: SadeSatiState): string {
+  const { formatDate } = useTimeFormatter();
+  const birthInstant = useAtomValue(birthInstantAtom);
+  if (state.status === 'active') {
+    return t(`sadeSati.phases.${state.phase}.summary`);
+  }
+  if (state.status === 'paused') {
+    return t('sadeSati.paused', { date: formatDate(state.resumeInstant, 'long') });
+  }
+  const { previousEnd, nextStart } = state;
+  const hasPreviousCycle = previousEnd !== null && previousEnd > birthInstant;
+  const nextStartKey = hasPreviousCycle ? 'sadeSati.nextStart' : 'sadeSati.firstStart';
+  const sentences = [
+    hasPreviousCycle &&
+      t('sadeSati.previousEnd', { date: formatDate(previousEnd, 'monthAndYear') }),
+    nextStart !== null && t(nextStartKey, { date: formatDate(nextStart, 'monthAndYear') }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** The current state. With onPress, the whole card is a button. */
+export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
+  const state = useAtomValue(sadeSatiAtom);
+  const cycle = useAtomValue(currentSadeSatiCycleAtom);
+  const summary = useSummary(state);
+  const status = t(`sadeSati.statuses.${state.status}`);
+  const phaseTitle = state.phase && t(`sadeSati.phases.${state.phase}.title`);
+  const alternatives = useAtomValue(alternativeSadeSatiAtom).map((alternative) =>
+    t(
+      `sadeSati.alternatives.${alternative.state.isActive ? alternative.state.phase : alternative.state.status}`,
+      {
+        sign: getSignName(alternative.moonSign),
+      },
+    ),
+  );
+
+  const card = (
+    <Card>
+      <Row gap="md">
+        <PlanetAvatar planet="saturn" size={40} />
+        <Row isFlexible isJustified isWrapping gap="xs">
+          <Column>
+            <Text variant="subheading">{t('sadeSati.title')}</Text>
+            <Text variant="caption" color="textSecondary">
+              {phaseTitle ?? t('sadeSati.subtitle')}
+            </Text>
+          </Column>
+          <Badge label={status} tone="neutral" />
+        </Row>
+      </Row>
+      {cycle && <SadeSatiProgress cycle={cycle} currentPhase={state.phase} />}
+      <Row gap="sm">
+        <Text color="textSecondary" style={styles.summary}>
+          {summary}
+        </Text>
+        {onPress && <Icon source={ChevronRight} color="accent" />}
+      </Row>
+      {alternatives.map((message) => (
+        <Banner key={message} message={message} />
+      ))}
+    </Card>
+  );
+  if (!onPress) {
+    return card;
+  }
+  const labelParts = [t('sadeSati.title'), status, phaseTitle, summary, ...alternatives];
+  return (
+    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+      {card}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+});

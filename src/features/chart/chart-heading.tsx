@@ -1,0 +1,43 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { formatCivilDate, formatUtcOffset, joinAlternatives, joinDetails } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { getSignName } from '../../i18n/names';
+import { alternativeMoonSignsAtom } from '../../state/moon-sign';
+import { natalChartAtom, profileAtom } from '../../state/profile';
+import { useTimeFormatter } from '../../state/time-formatter';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+export function ChartHeading(): ReactElement {
+  const { name, birth } = useAtomValue(profileAtom);
+  const { ascendant, placements, utcOffsetSeconds } = useAtomValue(natalChartAtom);
+  const alternativeMoonSigns = useAtomValue(alternativeMoonSignsAtom);
+  const { formatClockTime } = useTimeFormatter();
+  const moonSign = joinAlternatives(
+    [placements.moon.sign, ...alternativeMoonSigns].map(getSignName),
+  );
+  const birthDateTime = t('chart.birthDateTime', {
+    date: formatCivilDate(birth.date, 'long'),
+    time: birth.time === null ? t('chart.timeUnknown') : formatClockTime(birth.time),
+  });
+
+  return (
+    <Column gap="xs">
+      {name !== null && (
+        <Text variant="overline" color="accent">
+          {t('chart.owner', { name })}
+        </Text>
+      )}
+      <Text role="heading" variant="heading">
+        {ascendant
+          ? t('chart.headline', { ascendant: getSignName(ascendant.sign), moonSign })
+          : t('chart.headlineWithoutTime', { moonSign })}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {joinDetails([birthDateTime, birth.city.name, formatUtcOffset(utcOffsetSeconds)])}
+      </Text>
+    </Column>
+  );
+}
