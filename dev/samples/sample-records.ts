@@ -3,7 +3,7 @@ import type { Database } from '../../src/database/database';
 import { saveEvent } from '../../src/database/events';
 import { insertJournalEntry } from '../../src/database/journal-entries';
 import { createRange, getCyclicItem } from '../../src/domain/array';
-import { findActiveDasha } from '../../src/domain/chart/dasha';
+import { computeJournalTags } from '../../src/domain/journal-tags';
 import type { City } from '../../src/domain/location';
 import { addDays } from '../../src/domain/time/civil-date';
 import type { Instant } from '../../src/domain/time/instant';
@@ -54,16 +54,13 @@ function seedJournalEntry(
 ): void {
   const { text, isPastEvent = false } = entry;
   const taggedInstant = resolveRelativeTime(entry, context);
-  const { mahadasha, antardasha } = findActiveDasha(context.natal.mahadashas, taggedInstant);
   const createdAt = isPastEvent ? context.now : taggedInstant;
   insertJournalEntry(database, {
     id: crypto.randomUUID(),
     text,
     taggedInstant,
     timeZone: context.location.timeZone,
-    mahadashaLord: mahadasha.lord,
-    antardashaLord: antardasha.lord,
-    horaLord: scoreInstant(taggedInstant, context, null)?.horaLord ?? null,
+    ...computeJournalTags(context.natal.mahadashas, taggedInstant, context.location),
     isPastEvent,
     eventId: null,
     createdAt,

@@ -4,7 +4,7 @@ import { createTestDatabase } from '../../test/support/test-database';
 import type { Database } from './database';
 import {
   deleteJournalDraft,
-  getJournalDraft,
+  findJournalDraft,
   listJournalDrafts,
   saveJournalDraft,
   saveJournalDrafts,
@@ -16,8 +16,22 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-it('returns null for an unknown key', () => {
-  expect(getJournalDraft(database, 'unknown')).toBeNull();
+it('finds the most recently edited draft of a target', () => {
+  saveJournalDrafts(
+    database,
+    [1, 2].map((updatedAt) => buildJournalDraft({ updatedAt })),
+  );
+
+  expect(findJournalDraft(database, { entryId: null, pastEvent: null })?.updatedAt).toBe(2);
+});
+
+it.each([
+  ['an entry', { entryId: 'entry', pastEvent: null }],
+  ['a past event', { entryId: null, pastEvent: { instant: 1, city: PUNE, eventId: null } }],
+])('does not take the draft of %s for that of a new entry', (_name, target) => {
+  saveJournalDraft(database, buildJournalDraft(target));
+
+  expect(findJournalDraft(database, { entryId: null, pastEvent: null })).toBeNull();
 });
 
 it('replaces the draft that has the same key', () => {
@@ -29,7 +43,7 @@ it('replaces the draft that has the same key', () => {
 
   saveJournalDraft(database, replacement);
 
-  expect(getJournalDraft(database, 'new')).toEqual(replacement);
+  expect(listJournalDrafts(database)).toEqual([replacement]);
 });
 
 it('lists the most recently edited draft first', () => {

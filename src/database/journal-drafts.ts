@@ -5,19 +5,37 @@ import type { Database } from './database';
 import { type DraftPastEvent, journalDraftsTable } from './schema';
 import { upsertRows } from './upsert';
 
-/** Unsaved editor text, stored so that it survives termination of the app. */
-export interface JournalDraft {
-  key: string;
-  text: string;
+/** Identifies the editor that a draft belongs to. */
+export interface DraftTarget {
   /** The entry being edited; null for a new entry. */
   entryId: string | null;
   pastEvent: DraftPastEvent | null;
+}
+
+/** Unsaved editor text, stored so that it survives termination of the app. */
+export interface JournalDraft extends DraftTarget {
+  /** A UUID, so that a restored draft never replaces another draft of the same target. */
+  key: string;
+  text: string;
   updatedAt: Instant;
+}
+
+export function isSameDraftTarget(first: DraftTarget, second: DraftTarget): boolean {
+  return (
+    first.entryId === second.entryId &&
+    first.pastEvent?.instant === second.pastEvent?.instant &&
+    first.pastEvent?.eventId === second.pastEvent?.eventId
+  );
 }
 
 export function getJournalDraft(database: Database, key: string): JournalDraft | null {
   const query = database.select().from(journalDraftsTable).where(eq(journalDraftsTable.key, key));
   return query.get() ?? null;
+}
+
+/** Returns the most recently edited draft of target. */
+export function findJournalDraft(database: Database, target: DraftTarget): JournalDraft | null {
+  return listJournalDrafts(database).find((draft) => isSameDraftTarget(draft, target)) ?? null;
 }
 
 /** Returns the drafts, most recently edited first. */

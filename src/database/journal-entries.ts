@@ -1,18 +1,12 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
-import { type HoraLord, type Planet, PLANETS } from '../domain/astronomy/planet';
+import { type Planet, PLANETS } from '../domain/astronomy/planet';
+import type { JournalTags } from '../domain/journal-tags';
 import type { Instant } from '../domain/time/instant';
 import type { Database } from './database';
 import { journalEntriesTable } from './schema';
 import { normalizeSearchText } from './search-text';
 import { upsertRows } from './upsert';
-
-export interface JournalTags {
-  mahadashaLord: Planet;
-  antardashaLord: Planet;
-  /** null without a location, and on a date without horas. */
-  horaLord: HoraLord | null;
-}
 
 export interface JournalEntry extends JournalTags {
   id: string;
@@ -35,6 +29,17 @@ export interface JournalQuery {
 
 const { searchText: searchTextColumn, ...entryColumns } = getTableColumns(journalEntriesTable);
 
+/**
+ * Folds text for searching. Quotation marks are folded too, because iOS types curly ones in the
+ * editor and may type straight ones in a search field. Each run of whitespace becomes one space.
+ */
+export function normalizeJournalText(text: string): string {
+  return normalizeSearchText(text.trim())
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ');
+}
+
 export function getJournalEntry(database: Database, id: string): JournalEntry | null {
   return findJournalEntry(database, eq(entryColumns.id, id));
 }
@@ -49,7 +54,7 @@ export function insertJournalEntry(database: Database, entry: JournalEntry): voi
 }
 
 export function saveJournalEntries(database: Database, entries: JournalEntry[]): void {
-  const rows = entries.map((entry) => ({ ...entry, searchText: normalizeSearchText(entry.text) }));
+  const rows = entries.map((entry) => ({ ...entry, searchText: normalizeJournalText(entry.text) }));
   upsertRows(database, journalEntriesTable, entryColumns.id, rows);
 }
 
@@ -61,7 +66,7 @@ export function updateJournalEntryText(
 ): void {
   database
     .update(journalEntriesTable)
-    .set({ text, searchText: normalizeSearchText(text), updatedAt })
+    .set({ text, searchText: normalizeJournalText(text), updatedAt })
     .where(eq(entryColumns.id, id))
     .run();
 }
@@ -72,7 +77,7 @@ export function deleteJournalEntry(database: Database, id: string): void {
 
 /** Returns the entries that match query, newest first. query.searchText has no wildcards. */
 export function listJournalEntries(database: Database, query: JournalQuery): JournalEntry[] {
-  const searchText = normalizeSearchText(query.searchText.trim());
+  const searchText = normalizeJournalText(query.searchText);
   return database
     .select(entryColumns)
     .from(journalEntriesTable)

@@ -1,0 +1,67 @@
+import { useAtomValue } from 'jotai';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { TermExplanation } from '../../components/glossary-term';
+import type { JournalTags } from '../../domain/journal-tags';
+import { t } from '../../i18n/i18n';
+import { hasBirthTimeAtom } from '../../state/profile';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { PlanetAvatar } from '../../ui/planet-glyph';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import { useDisclosure } from '../../ui/use-disclosure';
+import { joinTagLabels, listTagLabels, type TagLabel, TagList } from './tag-list';
+
+/** Shows tags, and opens their explanations when pressed. */
+export function TagsButton({ tags }: { tags: JournalTags }): ReactElement {
+  const hasBirthTime = useAtomValue(hasBirthTimeAtom);
+  const sheet = useDisclosure();
+  const labels = listTagLabels(tags);
+  return (
+    <>
+      <Touchable
+        aria-label={joinTagLabels(labels)}
+        accessibilityHint={t('journal.tags.sheetTitle')}
+        onPress={sheet.open}
+      >
+        <Row isJustified gap="sm">
+          <TagList labels={labels} />
+          <Icon source={Info} size={16} color="textSecondary" />
+        </Row>
+      </Touchable>
+      {sheet.isOpen && (
+        <Sheet title={t('journal.tags.sheetTitle')} onClose={sheet.close}>
+          <Text color="textSecondary">{t('journal.tags.permanence')}</Text>
+          {!hasBirthTime && <Banner message={t('journal.tags.approximate')} />}
+          {labels.map((label) => (
+            <TagExplanation key={label.term} {...label} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function TagExplanation({ term, planet, text }: TagLabel): ReactElement {
+  return (
+    <Card>
+      <Row gap="md">
+        <PlanetAvatar planet={planet} />
+        <Column isFlexible>
+          <Text role="heading" variant="subheading">
+            {text}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`glossary.terms.${term}.name`)}
+          </Text>
+        </Column>
+      </Row>
+      <TermExplanation term={term} />
+    </Card>
+  );
+}
