@@ -6,9 +6,10 @@ import { createDatabase, type Database } from '../src/database/database';
 import type { SqliteClient } from '../src/database/sqlite-client';
 import { createSqlJsClient } from './fakes/sql-js-client';
 import { interceptWrites } from './fakes/write-interceptor';
-import { deleteFile, readFile, writeFile } from './file-store';
+import { deleteFile, listFileNames, readFile, writeFile } from './file-store';
 
 export const DATABASE_FILE_NAME = 'vedic-timing.db';
+const ARCHIVE_PREFIX = 'archived-';
 
 async function openSqlJsDatabase(bytes: Uint8Array | undefined): Promise<SqlJsDatabase> {
   const sqlJs = await initSqlJs({
@@ -49,9 +50,14 @@ export async function openPersistentDatabase(
 export async function archiveDatabaseFile(): Promise<void> {
   const bytes = await readFile(DATABASE_FILE_NAME);
   if (bytes !== undefined) {
-    await writeFile(`archived-${Date.now()}-${DATABASE_FILE_NAME}`, bytes);
+    await writeFile(`${ARCHIVE_PREFIX}${Date.now()}-${DATABASE_FILE_NAME}`, bytes);
     await deleteFile(DATABASE_FILE_NAME);
   }
+}
+
+export async function deleteArchivedDatabases(): Promise<void> {
+  const fileNames = await listFileNames();
+  await Promise.all(fileNames.filter((name) => name.startsWith(ARCHIVE_PREFIX)).map(deleteFile));
 }
 
 export async function openCityDatabase(): Promise<SqliteClient> {

@@ -32,6 +32,10 @@ export async function writeFile(fileName: string, bytes: Uint8Array): Promise<vo
   await runTransaction((store) => store.put(bytes, fileName));
 }
 
+export async function listFileNames(): Promise<string[]> {
+  return (await runTransaction((store) => store.getAllKeys())).map(String);
+}
+
 export function deleteFile(fileName: string): Promise<void> {
   return runTransaction((store) => store.delete(fileName));
 }

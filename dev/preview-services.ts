@@ -2,7 +2,12 @@ import type { City } from '../src/domain/location';
 import { MS_PER_SECOND } from '../src/domain/time/instant';
 import type { Clock, Services } from '../src/services';
 import { pickFile } from './browser-files';
-import { archiveDatabaseFile, openCityDatabase, openPersistentDatabase } from './databases';
+import {
+  archiveDatabaseFile,
+  deleteArchivedDatabases,
+  openCityDatabase,
+  openPersistentDatabase,
+} from './databases';
 import { createFakeClock } from './fakes/clock';
 import { createEmitter } from './fakes/emitter';
 import { createInjectedFailure } from './fakes/injected-failure';
@@ -100,6 +105,7 @@ export function createPreviewServices(
     sharer: createPreviewSharer(fail.includes('share')),
     DatePicker,
     TimePicker,
+    deleteArchivedDatabases,
     openCityDatabase,
     pickFile,
     showToast,

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DatabaseErrorScreen } from './features/recovery/database-error-screen';
 import { ErrorScreen } from './features/recovery/error-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Services } from './services';
@@ -51,7 +52,7 @@ function AppLoader({ services }: { services: Services }): ReactElement | null {
     return null;
   }
   if (storeState.status === 'failed') {
-    return <ErrorScreen cause="database" onRetry={storeState.reopen} />;
+    return <DatabaseErrorScreen services={services} onRetry={storeState.reopen} />;
   }
   return <AppContent services={services} store={storeState.store} />;
 }
@@ -64,9 +65,7 @@ function AppContent({ services, store }: { services: Services; store: AppStore }
     <StoreProvider store={store}>
       <ErrorBoundary
         onError={services.logError}
-        fallbackRender={({ resetErrorBoundary }) => (
-          <ErrorScreen cause="unexpected" onRetry={resetErrorBoundary} />
-        )}
+        fallbackRender={({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />}
       >
         <RootNavigator />
       </ErrorBoundary>

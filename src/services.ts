@@ -122,6 +122,8 @@ export interface Services {
   openDatabase(): Promise<SqliteClient>;
   /** Closes the database and renames its file, so that openDatabase creates an empty one. */
   archiveDatabase(): Promise<void>;
+  /** Deletes every file that archiveDatabase has renamed. */
+  deleteArchivedDatabases(): Promise<void>;
   openCityDatabase(): Promise<SqliteClient>;
   generateId(): string;
   subscribeToAppState(listener: (isForeground: boolean) => void): Unsubscribe;

@@ -16,7 +16,7 @@ import { notificationScheduler } from './notification-scheduler';
 import { DatePicker, TimePicker } from './pickers';
 import { sharer } from './sharer';
 import { showToast } from './toast';
-import { archiveDatabase, openDatabase } from './user-database';
+import { archiveDatabase, deleteArchivedDatabases, openDatabase } from './user-database';
 
 export const deviceServices: Services = {
   clock,
@@ -27,6 +27,7 @@ export const deviceServices: Services = {
   TimePicker,
   openDatabase,
   archiveDatabase,
+  deleteArchivedDatabases,
   openCityDatabase,
   generateId: randomUUID,
   subscribeToAppState,

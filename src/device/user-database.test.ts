@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseSync } from 'expo-sqlite';
 
-import { archiveDatabase, openDatabase } from './user-database';
+import { archiveDatabase, deleteArchivedDatabases, openDatabase } from './user-database';
 
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/mock/document/SQLite',
@@ -62,4 +62,15 @@ it('renames the database together with its rollback journal', async () => {
     'archived-1800000000000-vedic-timing.db',
     'archived-1800000000000-vedic-timing.db-journal',
   ]);
+});
+
+it('deletes archived files and keeps the current database', async () => {
+  new File(databaseDirectory, 'vedic-timing.db').create();
+  new File(databaseDirectory, 'vedic-timing.db-journal').create();
+  await archiveDatabase();
+  new File(databaseDirectory, 'vedic-timing.db').create();
+
+  await deleteArchivedDatabases();
+
+  expect(databaseDirectory.list().map((file) => file.name)).toEqual(['vedic-timing.db']);
 });

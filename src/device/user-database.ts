@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqliteClient } from '../database/sqlite-client';
@@ -6,6 +6,7 @@ import { createExpoSqliteClient } from './expo-sqlite-client';
 import { toFileUri } from './file-uri';
 
 const DATABASE_FILE_NAME = 'vedic-timing.db';
+const ARCHIVE_PREFIX = 'archived-';
 /** SQLite pairs a database with its journals by file name, so they are renamed together. */
 const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
 
@@ -25,11 +26,19 @@ export async function archiveDatabase(): Promise<void> {
   connection?.closeSync();
   connection = null;
 
-  const archivePrefix = `archived-${Date.now()}-`;
+  const timestamp = Date.now();
   for (const suffix of FILE_SUFFIXES) {
     const file = getDatabaseFile(suffix);
     if (file.exists) {
-      file.rename(archivePrefix + file.name);
+      file.rename(`${ARCHIVE_PREFIX}${timestamp}-${file.name}`);
+    }
+  }
+}
+
+export async function deleteArchivedDatabases(): Promise<void> {
+  for (const file of new Directory(toFileUri(defaultDatabaseDirectory)).list()) {
+    if (file.name.startsWith(ARCHIVE_PREFIX)) {
+      file.delete();
     }
   }
 }

@@ -1,11 +1,13 @@
 import { atom } from 'jotai';
 
+import type { Database } from '../database/database';
 import { listUpcomingEvents, updateEventRating } from '../database/events';
 import { getProfile, type Profile, saveProfile } from '../database/profile';
 import { listAlternativeMahadashaLords } from '../domain/chart/birth-time-uncertainty';
 import { findActiveDasha } from '../domain/chart/dasha';
 import { computeNatalChart } from '../domain/chart/natal-chart';
 import { createNatalContext } from '../domain/chart/natal-context';
+import type { Instant } from '../domain/time/instant';
 import { scoreInstant } from '../domain/timing/timing-context';
 import { currentInstantAtom, currentMinuteAtom } from './clock';
 import { createQueryAtom, refreshTableAtom } from './query';
@@ -48,18 +50,27 @@ export const alternativeMahadashaLordsAtom = atom((get) =>
   listAlternativeMahadashaLords(get(profileAtom).birth, get(currentMinuteAtom)),
 );
 
+/** Rates the events that start after now against the stored profile, if there is one. */
+export function rerateUpcomingEvents(database: Database, now: Instant): void {
+  const profile = getProfile(database);
+  if (profile === null) {
+    return;
+  }
+  const natal = createNatalContext(profile.birth);
+  for (const event of listUpcomingEvents(database, now).filter(({ start }) => start > now)) {
+    const rating = scoreInstant(event.start, { location: event.city, natal }, event.category);
+    updateEventRating(database, event.id, rating);
+  }
+}
+
 /** Stores the profile and re-rates the events that have not started, in one transaction. */
 export const saveProfileAtom = atom(null, (get, set, details: Pick<Profile, 'name' | 'birth'>) => {
   const now = get(currentInstantAtom);
   const identity = get(storedProfileAtom) ?? { id: get(servicesAtom).generateId(), createdAt: now };
-  const natal = createNatalContext(details.birth);
 
   get(databaseAtom).transaction((transaction) => {
     saveProfile(transaction, { ...identity, ...details, updatedAt: now });
-    for (const event of listUpcomingEvents(transaction, now).filter(({ start }) => start > now)) {
-      const rating = scoreInstant(event.start, { location: event.city, natal }, event.category);
-      updateEventRating(transaction, event.id, rating);
-    }
+    rerateUpcomingEvents(transaction, now);
   });
   set(refreshTableAtom, 'profile');
   set(refreshTableAtom, 'events');

@@ -123,6 +123,7 @@ export function createTestDevice(initialClient: SqliteClient, options: TestDevic
       dialogs.showOverlay<boolean>((close) => (
         <TestConfirmation {...confirmation} onClose={close} />
       )),
+    deleteArchivedDatabases: jest.fn(async () => {}),
     deleteCachedFiles: jest.fn(async () => {}),
     logError: jest.fn((error) => console.error(error)),
     playHaptic: jest.fn(),

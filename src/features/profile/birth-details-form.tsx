@@ -6,8 +6,10 @@ import { CityField } from '../../components/city-field';
 import { DateField } from '../../components/date-field';
 import { bindField, createFormValidator } from '../../components/form';
 import { TimeField } from '../../components/time-field';
+import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useSubmit } from '../../components/use-submit';
 import { MAXIMUM_NAME_LENGTH } from '../../database/limits';
+import type { BirthDetails } from '../../domain/chart/birth-details';
 import { t } from '../../i18n/i18n';
 import { currentMinuteAtom } from '../../state/clock';
 import { todayAtom } from '../../state/location';
@@ -46,31 +48,39 @@ export function BirthDetailsForm({
   const today = useAtomValue(todayAtom);
   const saveProfile = useSetAtom(saveProfileAtom);
 
-  const submitValues = useSubmit(
-    (values: BirthFormValues) => {
-      const birth = toBirthDetails(values);
-      if (birth) {
-        saveProfile({ name: values.name.trim() || null, birth });
-        onSaved?.();
-      }
-    },
-    { successMessage, isSingleUse: true },
-  );
   const form = useForm({
     defaultValues: createBirthFormValues(profile),
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic: createFormValidator((values: BirthFormValues) => validateBirthForm(values, now)),
     },
-    onSubmit: ({ value }) => submitValues(value),
   });
+  const disableDiscardGuard = useDiscardGuard(
+    useStore(form.store, (state) => !state.isDefaultValue),
+  );
   const currentValues = useStore(form.store, (state) => state.values);
   const currentBirth = useMemo(() => toBirthDetails(currentValues), [currentValues]);
   // A chosen offset belongs to one date, time and city.
   const offsetResetListeners = { onChange: () => form.setFieldValue('utcOffsetSeconds', null) };
 
+  const submitProfile = useSubmit(
+    (name: string, birth: BirthDetails) => {
+      saveProfile({ name: name.trim() || null, birth });
+      disableDiscardGuard();
+      onSaved?.();
+    },
+    { successMessage, isSingleUse: true },
+  );
+
+  async function submitIfValid(): Promise<void> {
+    await form.handleSubmit();
+    if (form.state.isValid && currentBirth) {
+      await submitProfile(currentValues.name, currentBirth);
+    }
+  }
+
   return (
-    <Screen footer={<Button label={submitLabel} onPress={form.handleSubmit} />}>
+    <Screen footer={<Button label={submitLabel} onPress={submitIfValid} />}>
       {introduction}
       <form.Field name="name">
         {(field) => (

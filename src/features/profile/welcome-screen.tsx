@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RestoreButton } from '../../components/restore-button';
 import { t } from '../../i18n/i18n';
 import type { RootScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -37,11 +38,12 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           <Text color="textSecondary">{t('profile.welcome.message')}</Text>
         </Column>
       </ScrollView>
-      <Column gap="md" style={styles.actions}>
+      <Column gap="sm" style={styles.actions}>
         <Button
           label={t('profile.welcome.start')}
           onPress={() => navigation.navigate('OnboardingBirthDetails')}
         />
+        <RestoreButton label={t('profile.welcome.restore')} />
         <Row gap="sm" style={styles.privacyNote}>
           <Icon source={Lock} size={14} color="textSecondary" />
           <Text variant="caption" color="textSecondary" style={styles.privacyText}>
@@ -59,6 +61,6 @@ const styles = StyleSheet.create({
   text: { paddingHorizontal: SCREEN_MARGIN },
   emphasis: { fontFamily: FONT_FAMILY.serifItalic },
   actions: { padding: SCREEN_MARGIN, paddingBottom: SPACING.md },
-  privacyNote: { justifyContent: 'center' },
+  privacyNote: { justifyContent: 'center', marginTop: SPACING.xs },
   privacyText: { flexShrink: 1 },
 });

@@ -1,26 +1,36 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { useExportBackup } from '../../components/use-export-backup';
 import { t } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { RecoveryLayout } from './recovery-layout';
 
 interface ErrorScreenProps {
-  cause: 'database' | 'unexpected';
   onRetry(): void;
+  onOpenSettings?(): void;
 }
 
-export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactElement {
+/** Replaces content that threw while rendering. It exports without mounting another screen. */
+export function ErrorScreen({ onRetry, onOpenSettings }: ErrorScreenProps): ReactElement {
+  const exportBackup = useExportBackup();
   return (
-    <Screen safeEdges={['top', 'bottom']}>
-      <EmptyState
-        icon={LifeBuoy}
-        title={t(`recovery.${cause}.title`)}
-        message={t(`recovery.${cause}.message`)}
-      >
-        <Button label={t('common.tryAgain')} onPress={onRetry} />
-      </EmptyState>
-    </Screen>
+    <RecoveryLayout cause="unexpected" onRetry={onRetry}>
+      {onOpenSettings && (
+        <Button
+          variant="secondary"
+          icon={Settings2}
+          label={t('recovery.unexpected.openSettings')}
+          onPress={onOpenSettings}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon={Share}
+        label={t('backup.export.button')}
+        onPress={exportBackup}
+      />
+    </RecoveryLayout>
   );
 }

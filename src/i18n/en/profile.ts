@@ -5,15 +5,18 @@ export const profile = {
     message:
       'See which hours suit a conversation, a decision or a rest, worked out from the sky above you and the sky you were born under.',
     start: 'Enter birth details',
+    restore: 'Restore a backup',
     privacy: 'No account. Everything stays on this phone.',
   },
   title: 'When and where were you born?',
   name: 'Name',
   namePlaceholder: 'What should we call you?',
+  unnamed: 'Your birth details',
   date: 'Date',
   time: 'Time',
   unknownTime: 'I don’t know my birth time',
   unknownTimeValue: 'Unknown',
+  unknownTimeSummary: 'time unknown',
   unknownTimeHint:
     'Noon is used instead. Your chart will have no rising sign or houses, and chapter dates will be approximate.',
   city: 'Place',
@@ -21,7 +24,7 @@ export const profile = {
   saveAndContinue: 'Save and continue',
   saveChanges: 'Save changes',
   editNote:
-    'Your chart, chapters and upcoming events will be worked out again. Journal tags stay as they are.',
+    'Your chart, chapters and upcoming events will be worked out again. Past events, saved analyses and journal tags stay as they are.',
   saved: 'Birth details saved',
   skipLocation: 'Skip for now',
   errors: {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { checkState } from '../support/check-state';
 import { test } from '../support/fixtures';
-import { openPreview } from '../support/steps';
+import { answerConfirmation, openPreview, pressButton } from '../support/steps';
 
 test('shows the welcome screen on a fresh install', async ({ page }) => {
   await openPreview(page);
@@ -23,4 +23,14 @@ test('offers a retry when the database fails to open', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await checkState(page, 'launch-database-failed');
+});
+
+test('starts again after confirmation when the database fails to open', async ({ page }) => {
+  await openPreview(page, { sample: 'full', fail: 'open' });
+  await pressButton(page, 'Start again');
+  await checkState(page, 'launch-start-again');
+
+  await answerConfirmation(page, 'Start again');
+
+  await expect(page.getByRole('button', { name: 'Enter birth details' })).toBeVisible();
 });

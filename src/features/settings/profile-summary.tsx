@@ -1,0 +1,55 @@
+import { useAtomValue } from 'jotai';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatBirthDateTime } from '../../components/format-birth';
+import { formatCity } from '../../i18n/format';
+import { t } from '../../i18n/i18n';
+import { profileAtom } from '../../state/profile';
+import { useTimeFormatter } from '../../state/time-formatter';
+import { Divider } from '../../ui/card';
+import { GradientPanel } from '../../ui/gradient-panel';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { PlanetOrb } from '../../ui/planet-orb';
+import { Text } from '../../ui/text';
+import { RADIUS, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
+  const { name, birth } = useAtomValue(profileAtom);
+  const title = name ?? t('profile.unnamed');
+  const dateTime = formatBirthDateTime(birth, useTimeFormatter());
+  const city = formatCity(birth.city);
+  const actionLabel = t('settings.editBirthDetails');
+
+  return (
+    <Touchable aria-label={[actionLabel, title, dateTime, city].join(', ')} onPress={onPress}>
+      <GradientPanel planet="saturn" style={styles.panel}>
+        <Row gap="lg">
+          <Column isFlexible>
+            <Text variant="heading">{title}</Text>
+            <Text color="textSecondary">{dateTime}</Text>
+            <Text variant="caption" color="textSecondary">
+              {city}
+            </Text>
+          </Column>
+          <PlanetOrb planet="sun" size={52} />
+        </Row>
+        <Divider />
+        <Row isJustified>
+          <Text variant="labelStrong" color="accent" style={styles.action}>
+            {actionLabel}
+          </Text>
+          <Icon source={ChevronRight} color="accent" />
+        </Row>
+      </GradientPanel>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 14, padding: SPACING.xl, paddingBottom: 14, borderRadius: RADIUS.card },
+  action: { flexShrink: 1 },
+});
