@@ -1,16 +1,20 @@
 import { Fragment, memo, type ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ScoredSegment } from '../domain/timing/score';
+import type { ScoredSegment, Signal } from '../domain/timing/score';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { t } from '../i18n/i18n';
 import { getPlanetName } from '../i18n/names';
 import { useTimeFormatter } from '../state/time-formatter';
 import { PlanetAvatar } from '../ui/planet-glyph';
-import { Text } from '../ui/text';
+import { LARGE_FONT_SCALE, Text } from '../ui/text';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { getSignalTone } from './signal-badge';
+
+/** The height of a row whose text does not wrap. */
+export const HORA_ROW_HEIGHT = 62;
+const NARROW_WINDOW_WIDTH = 360;
 
 /** Returns both halves of hora if their ratings are drawn differently, otherwise the first. */
 function listDistinctSegments({ segments }: ScoredHora): ScoredSegment[] {
@@ -27,17 +31,20 @@ interface HoraRowProps {
   hora: ScoredHora;
   onPress(hora: ScoredHora): void;
   isCurrent?: boolean;
-  style?: StyleProp<ViewStyle>;
+  overlapsAbhijit?: boolean;
 }
 
 export const HoraRow = memo(function HoraRow({
   hora,
   onPress,
   isCurrent = false,
-  style,
+  overlapsAbhijit = false,
 }: HoraRowProps): ReactElement {
   const { colors } = useTheme();
   const { formatShortTime, formatTimeRange } = useTimeFormatter();
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked = fontScale >= LARGE_FONT_SCALE;
+  const hasAvatar = !isStacked && width >= NARROW_WINDOW_WIDTH;
   const planetName = getPlanetName(hora.lord);
   const ratings = listDistinctSegments(hora).map((segment) => ({
     label: t(`astrology.signals.${segment.signal}`),
@@ -50,6 +57,7 @@ export const HoraRow = memo(function HoraRow({
     planetName,
     formatTimeRange(hora),
     ...periodNames,
+    ...(overlapsAbhijit ? [t('almanac.abhijit')] : []),
     ...ratings.map(({ label }) => label),
     ...(isCurrent ? [t('horas.current')] : []),
   ];
@@ -60,11 +68,11 @@ export const HoraRow = memo(function HoraRow({
       onPress={() => onPress(hora)}
       style={[
         styles.row,
+        isStacked && styles.stackedRow,
         isCurrent && { backgroundColor: colors.highlight, borderColor: colors.accent },
-        style,
       ]}
     >
-      <View style={styles.times}>
+      <View style={isStacked ? styles.stackedTimes : { minWidth: 40 * fontScale }}>
         <Text variant="labelStrong" isTabular>
           {formatShortTime(hora.start)}
         </Text>
@@ -72,20 +80,16 @@ export const HoraRow = memo(function HoraRow({
           {formatShortTime(hora.end)}
         </Text>
       </View>
-      <PlanetAvatar planet={hora.lord} size={36} />
+      {hasAvatar && <PlanetAvatar planet={hora.lord} size={36} />}
       <View style={styles.summary}>
         <View style={styles.title}>
-          <Text variant="subheading">{planetName}</Text>
-          {periodNames.map((periodName) => (
-            <Text
-              key={periodName}
-              variant="captionStrong"
-              color="care"
-              style={[styles.period, { backgroundColor: colors.careBackground }]}
-            >
-              {periodName}
-            </Text>
+          <Text variant="subheading" color={hasAvatar ? 'text' : hora.lord} style={styles.name}>
+            {planetName}
+          </Text>
+          {periodNames.map((name) => (
+            <PeriodTag key={name} name={name} tone="care" />
           ))}
+          {overlapsAbhijit && <PeriodTag name={t('almanac.abhijit')} tone="supportive" />}
         </View>
         <Text variant="caption" color="textSecondary">
           {ratings.map(({ label, tone }, index) => (
@@ -102,9 +106,22 @@ export const HoraRow = memo(function HoraRow({
   );
 });
 
+function PeriodTag({ name, tone }: { name: string; tone: Signal }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      variant="captionStrong"
+      color={tone}
+      style={[styles.period, { backgroundColor: colors[`${tone}Background`] }]}
+    >
+      {name}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
-    minHeight: 64,
+    minHeight: HORA_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -113,14 +130,15 @@ const styles = StyleSheet.create({
     borderLeftWidth: 3,
     borderColor: 'transparent',
   },
-  times: { minWidth: 40 },
+  stackedRow: { flexWrap: 'wrap', gap: 0 },
+  stackedTimes: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   summary: { flex: 1 },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: 2,
   },
+  name: { flexGrow: 1 },
   period: { fontSize: 11, paddingHorizontal: 7, borderRadius: RADIUS.input, overflow: 'hidden' },
 });

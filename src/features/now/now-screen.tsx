@@ -15,6 +15,7 @@ import { currentCityAtom } from '../../state/location';
 import { currentTimingAtom } from '../../state/timing';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { PLANET_GRADIENTS } from '../../ui/theme';
+import { CurrentAlmanac } from './current-almanac';
 import { CurrentFacts } from './current-facts';
 import { CurrentGuidance } from './current-guidance';
 import { DayTone } from './day-tone';
@@ -29,7 +30,15 @@ export function NowScreen(): ReactElement {
   if (!city || !timing) {
     return (
       <Screen safeEdges={['top']} header={<TabHeader title={t('navigation.tabs.Now')} />}>
-        {city ? <PolarNotice city={city} /> : <CityPrompt />}
+        {city ? (
+          <>
+            <PolarNotice city={city} />
+            <CurrentAlmanac city={city} />
+            <GuidanceNote />
+          </>
+        ) : (
+          <CityPrompt />
+        )}
       </Screen>
     );
   }
@@ -45,6 +54,7 @@ export function NowScreen(): ReactElement {
           <GuidanceNote />
           <DayTone dayLord={timing.day.dayLord} />
           <NextHoras />
+          <CurrentAlmanac city={city} />
         </View>
       </ScrollView>
     </Screen>
