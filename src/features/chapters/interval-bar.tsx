@@ -26,6 +26,7 @@ export function IntervalBar({ segments, height, radius }: IntervalBarProps): Rea
   const durations = Object.fromEntries(
     segments.map(({ start, end }, index) => [`segment${index}`, end - start]),
   );
+  const segmentKeys = Object.keys(durations);
   const datum: Record<string, number> = { barIndex: 0, ...durations };
   const totalDuration = segments.reduce((sum, { start, end }) => sum + end - start, 0);
 
@@ -35,13 +36,13 @@ export function IntervalBar({ segments, height, radius }: IntervalBarProps): Rea
         orientation="horizontal"
         data={[datum]}
         xKey="barIndex"
-        yKeys={Object.keys(durations)}
+        yKeys={segmentKeys}
         domain={{ x: [0, totalDuration] }}
         yAxis={HIDDEN_AXES}
       >
         {({ points, chartBounds }) => (
           <HorizontalStackedBar
-            points={Object.values(points)}
+            points={segmentKeys.map((key) => points[key] ?? [])}
             chartBounds={chartBounds}
             barWidth={height}
             colors={segments.map(({ color }) => color)}

@@ -80,6 +80,6 @@ export function PeriodRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md, borderTopWidth: 1 },
+  row: { gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: SPACING.md, borderTopWidth: 1 },
   details: { columnGap: SPACING.sm },
 });

@@ -88,7 +88,10 @@ export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
   if (!onPress) {
     return card;
   }
-  const labelParts = [t('sadeSati.title'), status, phaseTitle, summary, ...alternatives];
+  const progress =
+    state.elapsedPercent !== null &&
+    t('chapters.percent', { percent: Math.floor(state.elapsedPercent) });
+  const labelParts = [t('sadeSati.title'), status, phaseTitle, progress, summary, ...alternatives];
   return (
     <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
       {card}

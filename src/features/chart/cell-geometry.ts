@@ -6,7 +6,7 @@ export const CHART_SIZE = 360;
 export const GRID_STEP = CHART_SIZE / 4;
 
 /** The distance from the origin of a North Indian cell to its sign label. */
-const SIGN_LABEL_DISTANCE = 74;
+const SIGN_LABEL_DISTANCE = 75;
 
 export interface CellGeometry {
   shape: CellShape;

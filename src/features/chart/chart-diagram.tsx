@@ -20,7 +20,7 @@ const SINGLE_LABEL_HIT_SLOP = 10;
 function describeDiagram({ ascendant, division }: DivisionalChart, chartStyle: ChartStyle): string {
   const values = {
     style: t(`chart.styles.${chartStyle}`),
-    name: t(`chart.diagram.names.${division}`),
+    name: t(`chart.names.${division}`),
   };
   return ascendant
     ? t('chart.diagram.description', { ...values, sign: getSignName(ascendant.sign) })

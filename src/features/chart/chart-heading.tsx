@@ -5,19 +5,21 @@ import { formatCivilDate, formatUtcOffset, joinAlternatives, joinDetails } from 
 import { t } from '../../i18n/i18n';
 import { getSignName } from '../../i18n/names';
 import { alternativeMoonSignsAtom } from '../../state/moon-sign';
-import { natalChartAtom, profileAtom } from '../../state/profile';
+import { profileAtom } from '../../state/profile';
 import { useTimeFormatter } from '../../state/time-formatter';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import type { DivisionalChart } from './chart-state';
 
-export function ChartHeading(): ReactElement {
+export function ChartHeading({ chart }: { chart: DivisionalChart }): ReactElement {
   const { name, birth } = useAtomValue(profileAtom);
-  const { ascendant, placements, utcOffsetSeconds } = useAtomValue(natalChartAtom);
+  const { ascendant, division, placements, utcOffsetSeconds } = chart;
   const alternativeMoonSigns = useAtomValue(alternativeMoonSignsAtom);
   const { formatClockTime } = useTimeFormatter();
   const moonSign = joinAlternatives(
     [placements.moon.sign, ...alternativeMoonSigns].map(getSignName),
   );
+  const chartName = t(`chart.names.${division}`);
   const birthDateTime = t('chart.birthDateTime', {
     date: formatCivilDate(birth.date, 'long'),
     time: birth.time === null ? t('chart.timeUnknown') : formatClockTime(birth.time),
@@ -25,11 +27,11 @@ export function ChartHeading(): ReactElement {
 
   return (
     <Column gap="xs">
-      {name !== null && (
-        <Text variant="overline" color="accent">
-          {t('chart.owner', { name })}
-        </Text>
-      )}
+      <Text variant="overline" color="accent">
+        {name === null
+          ? t('chart.ownerWithoutName', { chartName })
+          : t('chart.owner', { name, chartName })}
+      </Text>
       <Text role="heading" variant="heading">
         {ascendant
           ? t('chart.headline', { ascendant: getSignName(ascendant.sign), moonSign })

@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { GlossaryLinks } from '../../components/glossary-term';
 import { GuidanceNote } from '../../components/guidance-note';
@@ -7,6 +8,7 @@ import type { Planet } from '../../domain/astronomy/planet';
 import { t } from '../../i18n/i18n';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { ChartControls } from './chart-controls';
 import { ChartDiagram } from './chart-diagram';
 import { ChartHeading } from './chart-heading';
@@ -34,12 +36,12 @@ export function ChartScreen(): ReactElement {
     : t(`chart.legend.${chartStyle}WithoutTime`);
 
   return (
-    <Screen>
-      <ChartHeading />
+    <Screen contentStyle={styles.content}>
+      <ChartHeading chart={chart} />
       {!hasBirthTime && <UnknownTimeBanner />}
       <ChartDiagram chart={chart} chartStyle={chartStyle} onSelectPlanet={setSelectedPlanet} />
       <ChartControls division={chart.division} onChangeDivision={setDivision} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" isCentered>
         {legend} {t('chart.legend.hint')}
       </Text>
       <PlacementTable chart={chart} onSelectPlanet={setSelectedPlanet} />
@@ -57,3 +59,7 @@ export function ChartScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingTop: 0 },
+});

@@ -1,7 +1,9 @@
 import { placements } from './placements';
 
 export const chart = {
-  owner: '{{name}}’s chart',
+  names: { birth: 'birth chart', navamsa: 'navamsa chart' },
+  owner: '{{name}}’s {{chartName}}',
+  ownerWithoutName: 'Your {{chartName}}',
   headline: '{{ascendant}} rising, {{moonSign}} Moon',
   headlineWithoutTime: '{{moonSign}} Moon',
   birthDateTime: '{{date}}, {{time}}',
@@ -16,7 +18,6 @@ export const chart = {
   styles: { label: 'Chart style', north: 'North', south: 'South' },
   divisions: { label: 'Chart shown', birth: 'Birth', navamsa: 'Navamsa' },
   diagram: {
-    names: { birth: 'birth chart', navamsa: 'navamsa chart' },
     description: '{{style}} Indian {{name}}, with the ascendant in {{sign}}',
     descriptionWithoutTime: '{{style}} Indian {{name}}, with signs only',
     ascendant: 'Ascendant',
@@ -52,11 +53,11 @@ export const chart = {
     ],
   },
   legend: {
-    north: 'Numbers are signs, from 1 for Aries. The first house is at the top.',
-    northWithoutTime: 'Your Moon sign is at the top, and the others follow anticlockwise.',
-    south: 'Signs keep their places, and houses run clockwise from the ascendant.',
+    north: 'House 1 is at the top. Numbers are signs (1 is Aries).',
+    northWithoutTime: 'Signs run anticlockwise from your Moon sign.',
+    south: 'Houses (H) run clockwise from the ascendant.',
     southWithoutTime: 'Signs keep their places, and run clockwise.',
-    hint: 'R marks a retrograde planet. Tap any planet to read about it.',
+    hint: 'R means retrograde. Tap a planet to read about it.',
   },
   inSign: 'in {{sign}}',
   planetInSign: '{{planet}} in {{sign}}',
@@ -77,7 +78,7 @@ export const chart = {
     companions: 'Together in {{sign}}',
   },
   westernSign: {
-    title: 'Why your Western Sun sign may differ',
+    title: 'Not your usual Sun sign?',
     different:
       'A Western chart for this moment puts your Sun in {{westernSign}}. Here it is in {{sign}}.',
     same: 'Your Sun is in {{sign}} in both systems, though most people’s moves back one sign.',

@@ -23,7 +23,11 @@ test('Chapters, all periods and an inactive Sade Sati', async ({ page }) => {
 });
 
 test('approximate dates', async ({ page }) => {
-  await openPreview(page, { sample: 'unknown-time', birth: '1990-05-19T12:00' });
+  await openPreview(page, {
+    sample: 'unknown-time',
+    birth: '1990-05-15T12:00',
+    now: '2024-06-01T12:00+05:30',
+  });
   await openTab(page, 'Chapters');
   await checkState(page, 'chapters-approximate');
   await pressButton(page, 'All periods');
