@@ -6,12 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PlannedEvent } from '../database/events';
 import { toLocalDateTime } from '../domain/time/time-zone';
+import { getEventInterval } from '../domain/timing/event-times';
 import { formatCivilDate, formatDuration, formatRelativeDate, joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import { getHoraName } from '../i18n/names';
 import { describeRating } from '../i18n/rating-text';
+import { eventCutoffAtom } from '../state/events';
 import { timeZoneAtom, todayAtom } from '../state/location';
 import { useTimeFormatter } from '../state/time-formatter';
+import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
@@ -23,12 +26,14 @@ import { SignalBadge } from './signal-badge';
 
 /** An event's date, title and rating, in the current time zone. It opens the event. */
 export const EventCard = memo(function EventCard({ event }: { event: PlannedEvent }): ReactElement {
-  const { title, start, rating, reminderLeadMinutes } = event;
+  const { title, start, rating } = event;
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { formatTime } = useTimeFormatter();
   const today = useAtomValue(todayAtom);
   const { date } = toLocalDateTime(start, useAtomValue(timeZoneAtom));
+  const hasEnded = getEventInterval(event).end <= useAtomValue(eventCutoffAtom);
+  const reminderLeadMinutes = hasEnded ? null : event.reminderLeadMinutes;
   const labelParts = [
     title,
     formatRelativeDate(date, today, 'long'),
@@ -59,11 +64,15 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
           <Text variant="caption" color="textSecondary">
             {joinDetails([
               `${formatRelativeDate(date, today, 'weekdayName')}, ${formatTime(start)}`,
-              rating ? getHoraName(rating.horaLord) : t('plan.unrated'),
+              rating && getHoraName(rating.horaLord),
             ])}
           </Text>
           <Row gap="sm" style={styles.status}>
-            {rating && <SignalBadge segment={rating} />}
+            {rating ? (
+              <SignalBadge segment={rating} />
+            ) : (
+              <Badge tone="neutral" label={t('plan.unrated')} />
+            )}
             {reminderLeadMinutes !== null && <Icon source={Bell} size={15} color="textSecondary" />}
           </Row>
         </Column>

@@ -1,20 +1,18 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { City } from '../../domain/location';
 import type { Instant } from '../../domain/time/instant';
 import { getEventInterval } from '../../domain/timing/event-times';
-import { formatDuration } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { ChipGroup } from '../../ui/chip-group';
 import { Field } from '../../ui/field';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
 import { parseDurationMinutes } from './event-form-values';
 import { useCityTimeFormatter } from './use-city-time-formatter';
 
-const PRESET_OPTIONS = [15, 30, 60, 120].map((minutes) => ({
-  value: String(minutes),
-  label: formatDuration(minutes),
-}));
+const PRESET_OPTIONS = ['15', '30', '60', '120'].map((value) => ({ value, label: value }));
 const OPTIONS = [...PRESET_OPTIONS, { value: null, label: t('plan.form.otherDuration') }];
 
 interface DurationFieldProps {
@@ -50,7 +48,7 @@ export function DurationField({
       label={t('plan.form.duration')}
       hint={end === null ? undefined : t('plan.form.endsAt', { time: formatTimeFrom(end, start) })}
     >
-      <ChipGroup
+      <SegmentedControl
         label={t('plan.form.duration')}
         options={OPTIONS}
         value={isCustom ? null : value}
@@ -64,8 +62,13 @@ export function DurationField({
           value={value}
           error={error}
           onChange={onChange}
+          style={styles.customField}
         />
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  customField: { marginTop: SPACING.sm },
+});

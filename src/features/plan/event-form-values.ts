@@ -31,7 +31,7 @@ export function createNewEventValues(
     ? ceilToMinute(Math.max(prefill.window.start, now))
     : (Math.ceil(now / HALF_HOUR_MS) + 1) * HALF_HOUR_MS;
   return {
-    title: shortenTitle(normalizeTitle(prefill?.title ?? '')),
+    title: prefill?.title ?? '',
     category: prefill?.category ?? 'planning',
     start,
     durationText: '30',
@@ -48,14 +48,6 @@ export function toEventFormValues(event: PlannedEvent): EventFormValues {
 
 export function normalizeTitle(title: string): string {
   return title.trim().replace(/\s+/g, ' ');
-}
-
-function shortenTitle(title: string): string {
-  if (title.length <= MAXIMUM_TITLE_LENGTH) {
-    return title;
-  }
-  // The pattern removes a partial last word, or else the first half of a surrogate pair.
-  return `${title.slice(0, MAXIMUM_TITLE_LENGTH - 1).replace(/ \S*$|[\uD800-\uDBFF]$/, '')}…`;
 }
 
 /** Returns null unless text is a whole number of minutes within the limits. */

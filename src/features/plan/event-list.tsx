@@ -71,7 +71,7 @@ export function EventList({ filter }: { filter: EventFilter }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: 0 },
+  content: { gap: SPACING.md, paddingTop: SPACING.xs },
   buttonClearance: { paddingBottom: 96 },
   floatingButton: {
     position: 'absolute',

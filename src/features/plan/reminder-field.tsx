@@ -7,17 +7,16 @@ import { REMINDER_LEAD_MINUTES } from '../../database/limits';
 import type { City } from '../../domain/location';
 import type { Instant } from '../../domain/time/instant';
 import { getReminderInstant, getReminderStatus } from '../../domain/timing/event-times';
-import { formatDuration } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { currentMinuteAtom } from '../../state/clock';
 import { Banner } from '../../ui/banner';
-import { ChipGroup } from '../../ui/chip-group';
 import { Field } from '../../ui/field';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { useCityTimeFormatter } from './use-city-time-formatter';
 
 const OPTIONS = [
   { value: null, label: t('plan.form.noReminder') },
-  ...REMINDER_LEAD_MINUTES.map((value) => ({ value, label: formatDuration(value) })),
+  ...REMINDER_LEAD_MINUTES.map((value) => ({ value, label: String(value) })),
 ];
 
 interface ReminderFieldProps {
@@ -32,17 +31,16 @@ export function ReminderField({ city, start, value, onChange }: ReminderFieldPro
   const now = useAtomValue(currentMinuteAtom);
   const status = getReminderStatus({ start, reminderLeadMinutes: value }, now);
   const hint =
-    value === null
+    value === null || status === 'passed'
       ? undefined
       : t('plan.form.reminderAt', {
-          lead: formatDuration(value),
           time: formatTimeFrom(getReminderInstant(start, value), start),
         });
 
   return (
     <>
       <Field label={t('plan.form.reminder')} hint={hint}>
-        <ChipGroup
+        <SegmentedControl
           label={t('plan.form.reminder')}
           options={OPTIONS}
           value={value}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ceilToMinute, containsInstant } from '../../domain/time/instant';
 import { getDateInterval, toLocalDateTime } from '../../domain/time/time-zone';
+import { computeVedicDay } from '../../domain/timing/vedic-day';
 import { findNextSupportiveWindow, listSupportiveWindows } from '../../domain/timing/windows';
 import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -19,7 +20,7 @@ export function StartSuggestions({
   start,
   query,
   onSelect,
-}: StartGuidanceProps): ReactElement {
+}: StartGuidanceProps): ReactElement | null {
   const { formatTime, formatTimeFrom } = useCityTimeFormatter(city);
   const { date } = toLocalDateTime(start, city.timeZone);
   const label = t('plan.suggestions.title', { date: formatCivilDate(date, 'weekdayShort') });
@@ -31,6 +32,10 @@ export function StartSuggestions({
   }, [city, date, query, windows]);
 
   if (windows.length === 0) {
+    // StartRating explains a polar date.
+    if (nextStart === null && computeVedicDay(date, city) === null) {
+      return null;
+    }
     return (
       <Field label={label}>
         {nextStart === null ? (

@@ -5,7 +5,7 @@ export const notifications = {
   },
   hora: {
     title: '{{hora}} until {{time}}',
-    body: '{{signal}}. {{summary}}',
+    body: 'Rating: {{signal}}. {{summary}}',
     inauspiciousBody: 'It begins in {{period}}, so keep to what is already under way.',
   },
   rahuKaal: {

@@ -71,14 +71,14 @@ export const refreshNotificationsAtom = atom(null, (_get, set) => {
   set(enqueueReconciliationAtom);
 });
 
-/** Shows the system's prompt unless the user has answered it. Never rejects. */
+/** Shows the system's prompt unless the user has answered it, then reconciles. Never rejects. */
 export const requestNotificationPermissionAtom = atom(null, async (get, set) => {
   const { notificationScheduler, logError } = get(servicesAtom);
   try {
     if ((await notificationScheduler.getPermission()) === 'undetermined') {
       await notificationScheduler.requestPermission();
-      set(refreshNotificationsAtom);
     }
+    set(refreshNotificationsAtom);
   } catch (error) {
     logError(error);
     set(hasSchedulingFailedAtom, true);

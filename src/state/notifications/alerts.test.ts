@@ -1,0 +1,64 @@
+import { buildProfile } from '../../../test/support/builders';
+import { LONDON, TROMSO } from '../../../test/support/cities';
+import {
+  buildAlertSettings,
+  buildHourlyEvents,
+  startReconciler,
+  waitForReconciliation,
+} from '../../../test/support/start-reconciler';
+import { selectManualCityAtom } from '../location';
+import { saveProfileAtom } from '../profile';
+
+describe('reconciling alerts', () => {
+  const morningSettings = buildAlertSettings({ morningSummary: true });
+
+  it('gives alerts only the slots that reminders leave', async () => {
+    const settings = buildAlertSettings({ horaLords: ['sun', 'moon', 'venus'] });
+
+    const { getScheduled } = await startReconciler({ events: buildHourlyEvents(57), settings });
+
+    expect(getScheduled().filter(({ channel }) => channel === 'alerts')).toMatchObject([
+      { title: 'Sun hour until 4:26\u00A0pm' },
+      { title: 'Venus hour until 5:22\u00A0pm' },
+      { title: 'Keep your alerts coming' },
+    ]);
+  });
+
+  it('asks to open the app on the morning after the last daily alert', async () => {
+    const { getScheduled } = await startReconciler({ settings: morningSettings });
+
+    expect(getScheduled().slice(-2)).toMatchObject([
+      { title: 'Your Venus day', deliveryInstant: Date.parse('2027-02-12T07:00+05:30') },
+      { title: 'Keep your alerts coming', deliveryInstant: Date.parse('2027-02-13T07:00+05:30') },
+    ]);
+  });
+
+  it('follows a change of city', async () => {
+    const { store, getScheduled } = await startReconciler({ settings: morningSettings });
+
+    store.set(selectManualCityAtom, LONDON);
+    await waitForReconciliation();
+
+    expect(getScheduled()[0]?.deliveryInstant).toBe(Date.parse('2027-01-15T07:00Z'));
+  });
+
+  it('cancels Antardasha alerts when the birth time becomes unknown', async () => {
+    const app = await startReconciler({ settings: buildAlertSettings({ chapterChanges: true }) });
+    const initialTitle = app.getScheduled()[0]?.title;
+
+    app.store.set(saveProfileAtom, { name: null, birth: { ...buildProfile().birth, time: null } });
+    await waitForReconciliation();
+
+    expect(initialTitle).toBe('Your Ketu period has begun');
+    expect(app.getScheduled()).toEqual([]);
+  });
+
+  it('schedules only the request to open the app during the polar night', async () => {
+    const { getScheduled } = await startReconciler({
+      now: Date.parse('2026-12-05T12:00Z'),
+      settings: { ...morningSettings, manualCity: TROMSO },
+    });
+
+    expect(getScheduled()).toMatchObject([{ title: 'Keep your alerts coming' }]);
+  });
+});
