@@ -9,6 +9,12 @@ import { SelectField } from '../ui/select-field';
 import { useDisclosure } from '../ui/use-disclosure';
 import { CityPicker } from './city-picker';
 
+function isSameCity(city: City, other: City | null): boolean {
+  return (['name', 'latitude', 'longitude', 'timeZone'] as const).every(
+    (key) => city[key] === other?.[key],
+  );
+}
+
 interface CityFieldProps extends FieldProps {
   pickerTitle: string;
   value: City | null;
@@ -37,7 +43,9 @@ export function CityField({
           onClose={picker.close}
           onSelect={(city) => {
             picker.close();
-            onChange(city);
+            if (!isSameCity(city, value)) {
+              onChange(city);
+            }
           }}
         />
       )}

@@ -56,7 +56,9 @@ export function CitySearchResults({ query, onSelect }: CitySearchResultsProps): 
     );
   }
   if (cityIndex === undefined) {
-    return <ActivityIndicator aria-label={t('location.picker.loading')} color={colors.accent} />;
+    return (
+      <ActivityIndicator accessibilityLabel={t('location.picker.loading')} color={colors.accent} />
+    );
   }
   if (results.length === 0) {
     return (

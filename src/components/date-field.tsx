@@ -47,7 +47,9 @@ export function DateField({
           onCancel={picker.close}
           onConfirm={(date) => {
             picker.close();
-            onChange(date);
+            if (date !== value) {
+              onChange(date);
+            }
           }}
         />
       )}

@@ -14,29 +14,38 @@ import { profileAtom } from '../state/profile';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
-import { useDisclosure } from '../ui/use-disclosure';
-import { CityPicker } from './city-picker';
 import { useSubmit } from './use-submit';
 import { useSystemSettingsAction } from './use-system-settings-action';
 
+interface LocationChoicesProps {
+  onChosen?(): void;
+  onOpenCityPicker(): void;
+}
+
+/** Returns the action that makes a city the current location. */
+export function useCitySubmit(onChosen?: () => void): (city: City) => Promise<void> {
+  const selectManualCity = useSetAtom(selectManualCityAtom);
+  return useSubmit((city: City) => {
+    selectManualCity(city);
+    onChosen?.();
+  });
+}
+
 /** The ways to set the current location: the device, the birth city or another city. */
-export function LocationChoices({ onChosen }: { onChosen?(): void }): ReactElement {
+export function LocationChoices({
+  onChosen,
+  onOpenCityPicker,
+}: LocationChoicesProps): ReactElement {
   const birthCity = useAtomValue(profileAtom).birth.city;
   const status = useAtomValue(locationStatusAtom);
   const enableDeviceLocation = useSetAtom(enableDeviceLocationAtom);
-  const selectManualCity = useSetAtom(selectManualCityAtom);
+  const submitCity = useCitySubmit(onChosen);
   const systemSettingsAction = useSystemSettingsAction();
-  const picker = useDisclosure();
 
   const submitDeviceLocation = useSubmit(async () => {
     if (await enableDeviceLocation()) {
       onChosen?.();
     }
-  });
-  const submitCity = useSubmit((city: City) => {
-    selectManualCity(city);
-    picker.close();
-    onChosen?.();
   });
 
   return (
@@ -66,15 +75,8 @@ export function LocationChoices({ onChosen }: { onChosen?(): void }): ReactEleme
         variant="secondary"
         icon={Search}
         label={t('location.prompt.pickCity')}
-        onPress={picker.open}
+        onPress={onOpenCityPicker}
       />
-      {picker.isOpen && (
-        <CityPicker
-          title={t('location.picker.currentCityTitle')}
-          onSelect={submitCity}
-          onClose={picker.close}
-        />
-      )}
     </Column>
   );
 }

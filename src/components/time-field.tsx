@@ -45,7 +45,9 @@ export function TimeField({
           onCancel={picker.close}
           onConfirm={(time) => {
             picker.close();
-            onChange(time);
+            if (time !== value) {
+              onChange(time);
+            }
           }}
         />
       )}

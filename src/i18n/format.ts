@@ -117,3 +117,8 @@ export function joinDetails(parts: readonly (string | false | null | undefined)[
 export function joinAlternatives(alternatives: readonly string[]): string {
   return alternatives.join(t('common.alternativeSeparator'));
 }
+
+/** Returns 'America/New York'. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
+}

@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 import { atomWithRefresh } from 'jotai/utils';
 
 import { floorToMinute, MS_PER_SECOND } from '../domain/time/instant';
+import { isTimeZone } from '../domain/time/time-zone';
 import type { Unsubscribe } from '../services';
 import { type AppStore, servicesAtom } from './store';
 
@@ -22,7 +23,12 @@ const deviceClockSettingsAtom = atom((get) => {
   return { timeZone: clock.getTimeZone(), uses24HourClock: clock.uses24HourClock() };
 });
 
-export const deviceTimeZoneAtom = atom((get) => get(deviceClockSettingsAtom).timeZone);
+/** Null when the device reports a zone that the bundled data lacks, such as 'GMT+05:30'. */
+export const deviceTimeZoneAtom = atom((get) => {
+  const { timeZone } = get(deviceClockSettingsAtom);
+  return isTimeZone(timeZone) ? timeZone : null;
+});
+
 export const deviceUses24HourClockAtom = atom(
   (get) => get(deviceClockSettingsAtom).uses24HourClock,
 );

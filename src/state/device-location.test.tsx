@@ -34,6 +34,17 @@ describe('"Use my location"', () => {
     expect(screen.getByText('Location access is off')).toBeOnTheScreen();
   });
 
+  it('clears the denial once the permission is granted in system settings', async () => {
+    const app = await renderApp({ settings: NO_CITY, locationPermission: 'denied' });
+    await pressButton(app.user, 'Use my location');
+    await app.moveToBackground();
+    app.locationProvider.setPermission('granted');
+
+    await app.moveToForeground();
+
+    expect(screen.queryByText('Location access is off')).toBeNull();
+  });
+
   it.each(['failing', 'hanging'] as const)('reports a %s position request', async (position) => {
     const { advanceTime, user } = await renderApp({
       settings: NO_CITY,
@@ -89,6 +100,28 @@ describe('stored position', () => {
     await app.moveToForeground();
 
     expect(getCityButton('Pune')).toBeOnTheScreen();
+  });
+
+  it('is marked as the last known location when it cannot be updated', async () => {
+    await renderApp({
+      settings: DEVICE_IN_DELHI,
+      locationPermission: 'granted',
+      position: 'failing',
+    });
+
+    expect(screen.getByText('Last known location')).toBeOnTheScreen();
+  });
+
+  it('keeps its own time zone when it cannot be updated after travel', async () => {
+    await renderApp({
+      now: '2027-01-14T20:00:00Z',
+      timeZone: 'America/Los_Angeles',
+      settings: DEVICE_IN_DELHI,
+      locationPermission: 'granted',
+      position: 'failing',
+    });
+
+    expect(screen.getByRole('button', { name: 'Day lord: Jupiter, Thursday' })).toBeOnTheScreen();
   });
 
   it('follows a change of the device time zone', async () => {

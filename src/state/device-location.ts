@@ -5,15 +5,17 @@ import { MS_PER_SECOND } from '../domain/time/instant';
 import { t } from '../i18n/i18n';
 import type { Unsubscribe } from '../services';
 import { cityIndexAtom } from './city-index';
-import { subscribeToForeground } from './clock';
+import { deviceTimeZoneAtom, subscribeToForeground } from './clock';
 import { settingsAtom, updateSettingsAtom } from './settings';
 import { type AppStore, servicesAtom } from './store';
 import { applyTimeout } from './timeout';
 
 const LOCATION_TIMEOUT_MS = 15 * MS_PER_SECOND;
 
+type LocationFailure = 'denied' | 'failed';
+
 interface LocationRequest {
-  status: 'idle' | 'locating' | 'denied' | 'failed';
+  status: 'idle' | 'locating' | LocationFailure;
 }
 
 /** The latest request. A request that finds another object here has been superseded. */
@@ -21,8 +23,15 @@ const locationRequestAtom = atom<LocationRequest>({ status: 'idle' });
 
 export const locationStatusAtom = atom((get) => get(locationRequestAtom).status);
 
-/** False until a check shows otherwise, so that launch uses the stored position at once. */
-export const lacksLocationPermissionAtom = atom(false);
+/** Null until an attempt fails, so that launch uses the stored position at once. */
+const lastFailureAtom = atom<LocationFailure | null>(null);
+
+export const lacksLocationPermissionAtom = atom((get) => get(lastFailureAtom) === 'denied');
+
+/** True while the app shows a stored position that it could not update. */
+export const isDevicePositionStaleAtom = atom(
+  (get) => get(settingsAtom).usesDeviceLocation && get(lastFailureAtom) === 'failed',
+);
 
 export const cancelLocationRequestAtom = atom(null, (_get, set) => {
   set(locationRequestAtom, { status: 'idle' });
@@ -32,7 +41,7 @@ export const cancelLocationRequestAtom = atom(null, (_get, set) => {
 async function findDeviceCity(
   get: Getter,
   permissionMethod: 'getPermission' | 'requestPermission',
-): Promise<City | 'denied' | 'failed'> {
+): Promise<City | LocationFailure> {
   const services = get(servicesAtom);
   try {
     if ((await services.locationProvider[permissionMethod]()) !== 'granted') {
@@ -48,7 +57,7 @@ async function findDeviceCity(
       name: nearestCity?.name ?? t('location.unnamedPosition'),
       region: nearestCity?.region ?? null,
       country: nearestCity?.country ?? null,
-      timeZone: nearestCity?.timeZone ?? 'UTC',
+      timeZone: get(deviceTimeZoneAtom) ?? nearestCity?.timeZone ?? 'UTC',
     };
   } catch (error) {
     services.logError(error);
@@ -65,8 +74,8 @@ export const enableDeviceLocationAtom = atom(null, async (get, set) => {
     return false;
   }
 
-  set(lacksLocationPermissionAtom, result === 'denied');
-  if (result === 'denied' || result === 'failed') {
+  set(lastFailureAtom, typeof result === 'string' ? result : null);
+  if (typeof result === 'string') {
     set(locationRequestAtom, { status: result });
     return false;
   }
@@ -76,6 +85,12 @@ export const enableDeviceLocationAtom = atom(null, async (get, set) => {
 });
 
 const refreshDeviceLocationAtom = atom(null, async (get, set) => {
+  if (
+    get(locationStatusAtom) === 'denied' &&
+    (await get(servicesAtom).locationProvider.getPermission()) === 'granted'
+  ) {
+    set(locationRequestAtom, { status: 'idle' });
+  }
   if (!get(settingsAtom).usesDeviceLocation) {
     return;
   }
@@ -83,18 +98,22 @@ const refreshDeviceLocationAtom = atom(null, async (get, set) => {
   if (!get(settingsAtom).usesDeviceLocation) {
     return;
   }
-  set(lacksLocationPermissionAtom, result === 'denied');
-  if (result !== 'denied' && result !== 'failed') {
+  set(lastFailureAtom, typeof result === 'string' ? result : null);
+  if (typeof result !== 'string') {
     set(updateSettingsAtom, { deviceCity: result });
   }
 });
 
-/** Updates the stored position at launch and on foreground. A failure keeps the last one. */
+/** Updates the stored position at launch, on foreground and when the device's time zone changes. */
 export function startLocationUpdates(store: AppStore): Unsubscribe {
   function refreshLocation(): void {
     store.set(refreshDeviceLocationAtom).catch(store.get(servicesAtom).logError);
   }
 
   refreshLocation();
-  return subscribeToForeground(store, refreshLocation);
+  const subscriptions = [
+    subscribeToForeground(store, refreshLocation),
+    store.sub(deviceTimeZoneAtom, refreshLocation),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

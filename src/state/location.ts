@@ -1,16 +1,10 @@
 import { atom } from 'jotai';
 
 import type { City } from '../domain/location';
-import { isTimeZone, toLocalDateTime } from '../domain/time/time-zone';
+import { toLocalDateTime } from '../domain/time/time-zone';
 import { currentMinuteAtom, deviceTimeZoneAtom } from './clock';
 import { cancelLocationRequestAtom, lacksLocationPermissionAtom } from './device-location';
 import { settingsAtom, updateSettingsAtom } from './settings';
-
-/** Null when the device reports a zone that the bundled data lacks, such as 'GMT+05:30'. */
-const knownDeviceTimeZoneAtom = atom((get) => {
-  const timeZone = get(deviceTimeZoneAtom);
-  return isTimeZone(timeZone) ? timeZone : null;
-});
 
 export const isUsingDeviceLocationAtom = atom(
   (get) => get(settingsAtom).usesDeviceLocation && !get(lacksLocationPermissionAtom),
@@ -20,14 +14,14 @@ export const isUsingDeviceLocationAtom = atom(
 export const currentCityAtom = atom((get): City | null => {
   const { deviceCity, manualCity } = get(settingsAtom);
   if (deviceCity && get(isUsingDeviceLocationAtom)) {
-    return { ...deviceCity, timeZone: get(knownDeviceTimeZoneAtom) ?? deviceCity.timeZone };
+    return deviceCity;
   }
   return manualCity;
 });
 
 /** The zone in which the app shows times. */
 export const timeZoneAtom = atom(
-  (get) => get(currentCityAtom)?.timeZone ?? get(knownDeviceTimeZoneAtom) ?? 'UTC',
+  (get) => get(currentCityAtom)?.timeZone ?? get(deviceTimeZoneAtom) ?? 'UTC',
 );
 
 /** The civil date in timeZoneAtom. It changes at midnight, unlike the Vedic day. */

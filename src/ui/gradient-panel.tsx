@@ -26,14 +26,17 @@ const GradientBackground = memo(function GradientBackground({
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      {/* A viewBox stretches on resize; react-native-svg caches a shape sized in percent. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.05" stopColor={PLANET_GRADIENTS[planet].start} />
             <Stop offset="1" stopColor={PLANET_GRADIENTS[planet].end} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {STARS.map((star) => (
           <Circle key={star.cx} {...star} fill={GRADIENT_THEME.colors.text} />
         ))}

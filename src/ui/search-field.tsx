@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { createContext, type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { t } from '../i18n/i18n';
@@ -12,18 +12,32 @@ import { useTheme } from './theme';
 import { Touchable } from './touchable';
 import { FONT_FAMILY } from './typography';
 
+/**
+ * Focuses the SearchField below it when true. autoFocus is too early inside a Modal: Android opens
+ * no keyboard until the dialog's window is shown.
+ */
+export const SearchFocusContext = createContext(false);
+
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
   onChange(text: string): void;
-  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(false, isFocused);
+  const inputRef = useRef<TextInput>(null);
+  const shouldFocus = useContext(SearchFocusContext);
+
+  useEffect(() => {
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldFocus]);
+
   return (
     <Row gap="sm" style={[boxStyle, styles.box]}>
       <Icon source={Search} color="textSecondary" />
@@ -33,7 +47,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         placeholder={label}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
+        ref={inputRef}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

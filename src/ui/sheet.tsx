@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { SearchFocusContext } from './search-field';
 import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SPACING, ThemeOverrideContext, useTheme } from './theme';
 import { useSheetAnimation } from './use-sheet-animation';
@@ -27,24 +28,42 @@ interface SheetProps {
 /** A modal bottom sheet. It is open while mounted. */
 export function Sheet(props: SheetProps): ReactElement {
   return (
+    <SheetModal title={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </SheetModal>
+  );
+}
+
+/**
+ * The native window of a sheet. A flow of several steps swaps SheetPanels inside one SheetModal,
+ * because iOS leaves a Modal on screen when it unmounts together with a Modal nested in it.
+ */
+export function SheetModal({
+  title,
+  onClose,
+  children,
+}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+  const [isPresented, setIsPresented] = useState(false);
+  return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
+      aria-label={title}
+      onRequestClose={onClose}
+      onShow={() => setIsPresented(true)}
     >
       {/* A Modal is a separate native root on Android, so it needs its own gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
         <ThemeOverrideContext value={null}>
-          <SheetPanel {...props} />
+          <SearchFocusContext value={isPresented}>{children}</SearchFocusContext>
         </ThemeOverrideContext>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-function SheetPanel({
+export function SheetPanel({
   title,
   onClose,
   children,

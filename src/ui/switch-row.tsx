@@ -33,7 +33,7 @@ export function SwitchRow({
         )}
       </Column>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{

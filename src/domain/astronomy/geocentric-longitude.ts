@@ -87,7 +87,7 @@ function estimateHeliocentricVector(orbit: Orbit, centuries: number): Vector {
 function computeHeliocentricVector(
   orbit: Orbit,
   centuries: number,
-  minimumAmplitude: number,
+  minimumAmplitude = 0,
 ): Vector {
   const longitude = evaluateSeries(orbit.longitude, centuries, minimumAmplitude);
   const latitude = evaluateSeries(orbit.latitude, centuries, minimumAmplitude);

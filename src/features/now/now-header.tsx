@@ -8,6 +8,7 @@ import { HeaderActions } from '../../components/tab-header';
 import type { City } from '../../domain/location';
 import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { isDevicePositionStaleAtom } from '../../state/device-location';
 import { todayAtom } from '../../state/location';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -18,6 +19,7 @@ import { useDisclosure } from '../../ui/use-disclosure';
 
 export function NowHeader({ city }: { city: City }): ReactElement {
   const today = useAtomValue(todayAtom);
+  const isPositionStale = useAtomValue(isDevicePositionStaleAtom);
   const sheet = useDisclosure();
   return (
     <Row isJustified gap="sm" style={styles.header}>
@@ -33,7 +35,7 @@ export function NowHeader({ city }: { city: City }): ReactElement {
           <Icon source={ChevronDown} size={16} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          {formatCivilDate(today, 'weekdayLong')}
+          {isPositionStale ? t('now.lastKnownLocation') : formatCivilDate(today, 'weekdayLong')}
         </Text>
       </Touchable>
       <HeaderActions />

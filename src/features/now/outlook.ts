@@ -30,9 +30,19 @@ export const outlookAtom = atom((get): string | null => {
 
   function describeNextWindow(after: Instant): string {
     const nextWindow = findNextSupportiveWindow(after, query);
-    return nextWindow
-      ? t('now.outlook.nextSupportive', { time: formatTime(nextWindow.start) })
-      : t('now.outlook.noSupportive');
+    if (nextWindow === null) {
+      return t('now.outlook.noSupportive');
+    }
+    const skipsSupportiveSegment = get(upcomingSegmentsAtom).some(
+      (upcoming) =>
+        isRecommendable(upcoming) && upcoming.start >= after && upcoming.end <= nextWindow.start,
+    );
+    return t(
+      skipsSupportiveSegment
+        ? 'now.outlook.nextSupportiveInActiveHours'
+        : 'now.outlook.nextSupportive',
+      { time: formatTime(nextWindow.start) },
+    );
   }
 
   const period = day.inauspiciousPeriods.find((interval) =>

@@ -1,7 +1,8 @@
 export const location = {
   prompt: {
     title: 'Where are you now?',
-    message: 'Planetary hours run from your local sunrise. Your location stays on this phone.',
+    message:
+      'Planetary hours run from your local sunrise. The app never sends your location anywhere.',
     sheetTitle: 'Your location',
     current: 'Hours are shown for {{city}}.',
     currentFromDevice: 'Hours are shown for where this phone is, near {{city}}.',
@@ -49,7 +50,7 @@ export const location = {
     timeZone: 'Time zone',
     timeZonePlaceholder: 'Pick a time zone',
     timeZoneError: 'Pick the time zone that this place keeps.',
-    timeZoneSearch: 'Search time zones',
+    timeZoneSearch: 'Search by a nearby city',
     timeZoneNoMatch: 'No time zone matches. Try a large city, such as Kolkata.',
     nearestCity: 'The nearest listed place is {{city}}.',
     submit: 'Use this place',

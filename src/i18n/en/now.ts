@@ -1,5 +1,6 @@
 export const now = {
   changeLocation: '{{city}}, change location',
+  lastKnownLocation: 'Last known location',
   beforeSunrise: 'Before sunrise, so this is still {{weekday}}’s night.',
   remaining: '{{countdown}} left',
   until: 'until {{time}}',
@@ -52,7 +53,8 @@ export const now = {
     beginBefore: 'Begin before {{period}}, at {{time}}.',
     supportiveUntil: 'Supportive until {{time}}.',
     nextSupportive: 'Next supportive time: {{time}}.',
-    noSupportive: 'No supportive time falls in your active hours this week.',
+    nextSupportiveInActiveHours: 'Next supportive time in your active hours: {{time}}.',
+    noSupportive: 'The coming week has no supportive time to suggest.',
   },
   facts: {
     choghadiya: 'Choghadiya',
