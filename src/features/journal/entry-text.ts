@@ -7,6 +7,7 @@ const EXCERPT_WORD_COUNT = 60;
 /** The number of words that a card shows on the narrowest screen. */
 const VISIBLE_WORD_COUNT = 14;
 const CONTEXT_WORD_COUNT = 4;
+const WORD_WITH_TRAILING_WHITESPACE = /\S+\s*/g;
 
 /** Leading and trailing whitespace is not saved, so it does not count. */
 export function countCharacters(text: string): number {
@@ -23,15 +24,16 @@ export function validateMaximumLength(text: string): string | undefined {
     : undefined;
 }
 
-/** Returns one paragraph from the start of text, or from just before a late match of searchText. */
+/** Returns the start of text, or the part around a late match of searchText, without blank lines. */
 export function createExcerpt(text: string, searchText = ''): string {
   const matchWordIndex = searchText === '' ? 0 : findMatchWordIndex(text, searchText);
   const startIndex = matchWordIndex < VISIBLE_WORD_COUNT ? 0 : matchWordIndex - CONTEXT_WORD_COUNT;
-  const words = text
-    .trim()
-    .split(/\s+/, startIndex + EXCERPT_WORD_COUNT)
-    .slice(startIndex);
-  return `${startIndex > 0 ? '…' : ''}${words.join(' ')}`;
+  const words = text.match(WORD_WITH_TRAILING_WHITESPACE) ?? [];
+  const excerpt = words
+    .slice(startIndex, startIndex + EXCERPT_WORD_COUNT)
+    .join('')
+    .trim();
+  return `${startIndex > 0 ? '…' : ''}${excerpt.replace(/\n\s+/g, '\n')}`;
 }
 
 function findMatchWordIndex(text: string, searchText: string): number {

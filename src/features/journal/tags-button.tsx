@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TermExplanation } from '../../components/glossary-term';
 import type { JournalTags } from '../../domain/journal-tags';
@@ -13,6 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { PlanetAvatar } from '../../ui/planet-glyph';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDisclosure } from '../../ui/use-disclosure';
 import { joinTagLabels, listTagLabels, type TagLabel, TagList } from './tag-list';
@@ -28,6 +30,7 @@ export function TagsButton({ tags }: { tags: JournalTags }): ReactElement {
         aria-label={joinTagLabels(labels)}
         accessibilityHint={t('journal.tags.sheetTitle')}
         onPress={sheet.open}
+        style={styles.button}
       >
         <Row isJustified gap="sm">
           <TagList labels={labels} />
@@ -65,3 +68,7 @@ function TagExplanation({ term, planet, text }: TagLabel): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingVertical: SPACING.sm },
+});

@@ -7,6 +7,7 @@ import { joinAlternatives } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { getPlanetName } from '../../i18n/names';
 import { Banner } from '../../ui/banner';
+import { Divider } from '../../ui/card';
 import { GradientPanel } from '../../ui/gradient-panel';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
@@ -23,7 +24,7 @@ function formatPeriodDates(period: DashaPeriod, { report, formatter }: ReportPro
   return t('validator.dasha.dates', {
     start:
       period.start < report.birthInstant
-        ? t('validator.dasha.beforeBirth')
+        ? t('chapters.beforeBirth')
         : formatter.formatDate(period.start, 'short'),
     end: formatter.formatDate(period.end, 'short'),
   });
@@ -35,21 +36,24 @@ export function DashaPanel(props: ReportProps): ReactElement {
   return (
     <>
       <GradientPanel planet={mahadasha.lord} style={styles.panel}>
-        <Row gap="md">
-          <Column isFlexible gap="xs">
-            <Text variant="overline" color="textSecondary">
-              {t('validator.dasha.mahadasha')}
-            </Text>
+        <Text variant="overline">{t('chapters.current.mahadasha')}</Text>
+        <Row gap="lg" style={styles.summary}>
+          <Column isFlexible>
             <Text role="heading" variant="title">
               {getPlanetName(mahadasha.lord)}
             </Text>
+            <Text color="textSecondary">{t(`chapters.mahadashas.${mahadasha.lord}.theme`)}</Text>
           </Column>
-          <PlanetOrb planet={mahadasha.lord} size={48} />
+          <PlanetOrb planet={mahadasha.lord} size={56} />
         </Row>
         <PeriodProgress {...props} level="mahadasha" />
+        <Divider />
         <Column gap="sm">
           <Text variant="label">
-            {t('validator.dasha.antardasha', { planet: getPlanetName(antardasha.lord) })}
+            {t('chapters.current.antardasha', { planet: getPlanetName(antardasha.lord) })}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`chapters.antardashaThemes.${mahadasha.lord}.${antardasha.lord}`)}
           </Text>
           <PeriodProgress {...props} level="antardasha" />
         </Column>
@@ -73,6 +77,9 @@ function PeriodProgress({
   ...props
 }: ReportProps & { level: 'mahadasha' | 'antardasha' }): ReactElement {
   const period = props.report[level];
+  const percentKey = props.report.isApproximate
+    ? 'chapters.approximate.percent'
+    : 'chapters.percent';
   const percent = computeElapsedPercent(period, props.report.instant);
   return (
     <Column gap="sm">
@@ -83,9 +90,7 @@ function PeriodProgress({
       />
       <Row isJustified isWrapping>
         <Text variant="caption">{formatPeriodDates(period, props)}</Text>
-        <Text variant="captionStrong">
-          {t('validator.dasha.elapsed', { percent: Math.floor(percent) })}
-        </Text>
+        <Text variant="captionStrong">{t(percentKey, { percent: Math.floor(percent) })}</Text>
       </Row>
     </Column>
   );
@@ -93,4 +98,5 @@ function PeriodProgress({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  summary: { marginTop: -SPACING.sm, paddingRight: SPACING.sm },
 });

@@ -15,12 +15,10 @@ function formatSummary({ report: { sadeSati }, formatter }: ReportProps): string
       return t('validator.sadeSati.active', {
         phase: t(`sadeSati.phases.${sadeSati.phase}.title`),
         percent: Math.floor(sadeSati.elapsedPercent),
-        years: formatYears(sadeSati, formatter),
       });
     case 'paused':
       return t('validator.sadeSati.paused', {
         date: formatter.formatDate(sadeSati.resumeInstant, 'monthAndYear'),
-        years: formatYears(sadeSati, formatter),
       });
     case 'inactive':
       return t('validator.sadeSati.inactive');
@@ -34,14 +32,18 @@ export function SadeSatiCard(props: ReportProps): ReactElement {
       <CardHeading
         planet="saturn"
         title={t('sadeSati.title')}
-        subtitle={t('sadeSati.subtitle')}
+        subtitle={
+          sadeSati.status === 'inactive'
+            ? t('sadeSati.subtitle')
+            : formatYears(sadeSati, props.formatter)
+        }
         trailing={<Badge tone="neutral" label={t(`sadeSati.statuses.${sadeSati.status}`)} />}
       />
       <Text color="textSecondary">{formatSummary(props)}</Text>
       {alternativeSadeSatis.map(({ moonSign, state }) => (
         <Banner
           key={moonSign}
-          title={t('sadeSati.alternative.title', { sign: getSignName(moonSign) })}
+          title={t('validator.sadeSati.alternativeTitle', { sign: getSignName(moonSign) })}
           message={t('validator.sadeSati.alternative', { state: formatSadeSatiState(state) })}
         />
       ))}

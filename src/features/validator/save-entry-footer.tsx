@@ -48,7 +48,7 @@ export function SaveEntryFooter({
       isWrapping
       style={[styles.saved, { backgroundColor: colors.supportiveBackground }]}
     >
-      <Row gap="xs" style={styles.message}>
+      <Row gap="sm" style={styles.message}>
         <Icon source={CircleCheck} size={16} color="supportive" />
         <Text role="alert" variant="labelStrong" color="supportive" style={styles.message}>
           {t('validator.saved')}
@@ -64,6 +64,6 @@ export function SaveEntryFooter({
 }
 
 const styles = StyleSheet.create({
-  saved: { paddingHorizontal: SPACING.md, paddingVertical: 2, borderRadius: RADIUS.input },
+  saved: { paddingHorizontal: SPACING.lg, paddingVertical: 2, borderRadius: RADIUS.input },
   message: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { GlossaryLinks } from '../../components/glossary-term';
 import { GuidanceNote } from '../../components/guidance-note';
@@ -10,10 +10,11 @@ import { t } from '../../i18n/i18n';
 import { createTimeFormatter } from '../../i18n/time-formatter';
 import { profileAtom } from '../../state/profile';
 import { uses24HourClockAtom } from '../../state/settings';
-import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { TextButton } from '../../ui/text-button';
+import { SPACING } from '../../ui/theme';
 import { DashaPanel } from './dasha-panel';
 import { HoraCard } from './hora-card';
 import { formatEntryText } from './report-text';
@@ -39,21 +40,27 @@ export function ValidatorResult({ pastEvent, onChange }: ValidatorResultProps): 
 
   return (
     <Screen footer={<SaveEntryFooter pastEvent={pastEvent} text={entryText} />}>
-      <Row gap="sm">
-        <Column isFlexible>
-          <Text role="heading" variant="heading">
-            {description || formatter.formatDate(instant, 'long')}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails([
-              formatter.formatDate(instant, description ? 'short' : 'weekdayName'),
-              formatter.formatTime(instant),
-              city.name,
-            ])}
-          </Text>
-        </Column>
-        <IconButton showsLabel icon={Pencil} label={t('validator.change')} onPress={onChange} />
-      </Row>
+      <Column gap="xs">
+        <Text role="heading" variant="heading">
+          {description || formatter.formatDate(instant, 'long')}
+        </Text>
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails([
+                formatter.formatDate(instant, description ? 'short' : 'weekdayName'),
+                formatter.formatTime(instant),
+                city.name,
+              ])}
+            </Text>
+          </Column>
+          <TextButton
+            label={t('validator.change')}
+            onPress={onChange}
+            style={styles.changeButton}
+          />
+        </Row>
+      </Column>
       <DashaPanel report={report} formatter={formatter} />
       <SadeSatiCard report={report} formatter={formatter} />
       <HoraCard report={report} formatter={formatter} cityName={city.name} />
@@ -63,3 +70,8 @@ export function ValidatorResult({ pastEvent, onChange }: ValidatorResultProps): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the gaps, so that the row keeps the height of its text.
+  changeButton: { marginVertical: -SPACING.md },
+});

@@ -10,12 +10,12 @@ export const journal = {
   empty: {
     title: 'No entries yet',
     message:
-      'Each note is tagged with the chapter, period and hour you wrote it in. Over the years, you can see what each one held.',
+      'Each note is tagged with the chapter, period and hour you wrote it in. Later, you can see what each one held.',
     action: 'Write your first entry',
   },
   noMatch: {
     title: 'No entries match',
-    message: 'Nothing you wrote contains “{{searchText}}”. Try a shorter word.',
+    message: 'Nothing you wrote contains “{{searchText}}”.',
     messageInChapter: 'Nothing in your {{planet}} chapter contains “{{searchText}}”.',
     searchAllChapters: 'Search all chapters',
     showAll: 'Show all entries',
@@ -59,7 +59,7 @@ export const journal = {
     discardLabel: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Its unsaved words will be lost. Saved entries are not affected.',
-    recovered: 'Your unsaved words are back, just as you left them.',
+    recovered: 'Your unsaved words were kept.',
     writeFailed: 'Your draft could not be kept. Save before you leave.',
   },
 } as const;

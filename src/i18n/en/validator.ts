@@ -1,5 +1,5 @@
 export const validator = {
-  title: 'Look back at a day that mattered',
+  title: 'Look back at a day',
   introduction:
     'See which chapter you were in and where the planets stood, then judge the fit for yourself.',
   date: 'Date',
@@ -21,20 +21,15 @@ export const validator = {
     timeBeforeBirth: 'That time is before you were born.',
     dateInFuture: 'That date has not come yet in {{city}}.',
     timeInFuture: 'That time has not come yet in {{city}}.',
-    timeSkipped:
-      'Clocks in {{city}} went forward that day, so this time never showed. Pick one before or after the change.',
+    timeSkipped: 'Clocks in {{city}} went forward that day, so this time never showed.',
     descriptionTooLong: 'Keep this to {{maximum}} characters. You can write more in your journal.',
   },
   change: 'Change',
   dasha: {
-    mahadasha: 'Your chapter · Mahadasha',
-    antardasha: 'Within it: {{planet}} · Antardasha',
     mahadashaProgress: 'Part of the chapter that had passed',
     antardashaProgress: 'Part of the period that had passed',
     dates: '{{start}} – {{end}}',
     approximateDates: '{{years}}, approximate',
-    beforeBirth: 'Before birth',
-    elapsed: '{{percent}}% in',
     approximateTitle: 'Worked out for a noon birth',
     approximate: 'Without your birth time, the Antardasha is often a different one.',
     alternatives:
@@ -47,10 +42,10 @@ export const validator = {
       'The hours are counted between sunrise and sunset, and {{city}} was missing one of them.',
   },
   sadeSati: {
-    active: '{{phase}}, {{percent}}% through the cycle of {{years}}.',
-    paused:
-      'Saturn had stepped out of your three signs until {{date}}, within the cycle of {{years}}.',
-    inactive: 'Saturn was away from your Moon sign and the signs on either side of it.',
+    active: '{{phase}}, {{percent}}% through the cycle.',
+    paused: 'Saturn had stepped out of your three signs until {{date}}.',
+    inactive: 'Saturn was not in or beside your Moon sign.',
+    alternativeTitle: 'Your Moon may be in {{sign}}',
     alternative: 'If so, {{state}}',
     states: {
       active: 'Sade Sati was active: {{phase}}.',
@@ -65,7 +60,7 @@ export const validator = {
     retrograde: 'Retrograde',
   },
   save: 'Save as journal entry',
-  saved: 'Saved to your journal',
+  saved: 'Saved to journal',
   openEntry: 'Open entry',
   entryOpening: 'Looking back at {{date}} in {{city}}.',
 } as const;
