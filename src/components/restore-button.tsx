@@ -1,6 +1,6 @@
 import { useSetAtom } from 'jotai';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FileX from 'lucide-react-native/icons/file-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 
 import { MAXIMUM_BACKUP_BYTES } from '../database/backup/parse-backup';
@@ -8,6 +8,8 @@ import { t } from '../i18n/i18n';
 import { type BackupFileError, type BackupPickResult, pickBackupAtom } from '../state/backup';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
 import { RestoreSheet } from './restore-sheet';
 import { useSubmit } from './use-submit';
 
@@ -21,7 +23,6 @@ export function RestoreButton({ label }: { label: string }): ReactElement {
 
   const submitPick = useSubmit(
     async () => {
-      setResult(null);
       setIsPicking(true);
       setResult(await pickBackup().finally(() => setIsPicking(false)));
     },
@@ -30,7 +31,6 @@ export function RestoreButton({ label }: { label: string }): ReactElement {
 
   return (
     <>
-      {result && 'error' in result && <FileErrorBanner error={result.error} />}
       <Button
         variant="secondary"
         icon={ArchiveRestore}
@@ -38,19 +38,30 @@ export function RestoreButton({ label }: { label: string }): ReactElement {
         isBusy={isPicking}
         onPress={submitPick}
       />
+      {result && 'error' in result && (
+        <FileErrorSheet {...result} onClose={() => setResult(null)} />
+      )}
       {result && 'backup' in result && <RestoreSheet {...result} onClose={() => setResult(null)} />}
     </>
   );
 }
 
-function FileErrorBanner({ error }: { error: BackupFileError }): ReactElement {
+function FileErrorSheet({
+  error,
+  onClose,
+}: {
+  error: BackupFileError;
+  onClose(): void;
+}): ReactElement {
   return (
-    <Banner
-      tone="care"
-      icon={FileX}
+    <Sheet
       title={t(`backup.errors.${error.cause}.title`)}
-      message={`${describeFileError(error)} ${t('backup.errors.nothingChanged')}`}
-    />
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      <Text color="textSecondary">{describeFileError(error)}</Text>
+      <Banner icon={ShieldCheck} message={t('backup.errors.nothingChanged')} />
+    </Sheet>
   );
 }
 

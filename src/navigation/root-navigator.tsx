@@ -22,6 +22,7 @@ import { BirthDetailsScreen } from '../features/profile/birth-details-screen';
 import { OnboardingBirthDetailsScreen } from '../features/profile/onboarding-birth-details-screen';
 import { OnboardingLocationScreen } from '../features/profile/onboarding-location-screen';
 import { WelcomeScreen } from '../features/profile/welcome-screen';
+import { ScreenErrorBoundary } from '../features/recovery/screen-error-boundary';
 import { BackupScreen } from '../features/settings/backup-screen';
 import { GlossaryScreen } from '../features/settings/glossary-screen';
 import { MethodScreen } from '../features/settings/method-screen';
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         screenOptions={({ route }) => ({
           ...SCREEN_OPTIONS,
           title: t(`navigation.titles.${route.name}`),

@@ -14,6 +14,7 @@ import { DayScreen } from '../features/day/day-screen';
 import { JournalScreen } from '../features/journal/journal-screen';
 import { NowScreen } from '../features/now/now-screen';
 import { PlanScreen } from '../features/plan/plan-screen';
+import { ScreenErrorBoundary } from '../features/recovery/screen-error-boundary';
 import { t } from '../i18n/i18n';
 import type { TabParamList } from '../routes';
 import { Icon } from '../ui/icon';
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`navigation.tabs.${route.name}`),

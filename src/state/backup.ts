@@ -11,6 +11,8 @@ import { restoreBackup, type RestoreOptions } from '../database/backup/restore-b
 import { type BackupSummary, summarizeBackup } from '../database/backup/summarize-backup';
 import { decodeFromUtc } from '../domain/time/civil-date';
 import { currentInstantAtom } from './clock';
+import { expectedNotificationsAtom } from './notifications/expected-notifications';
+import { requestNotificationPermissionAtom } from './notifications/reconciler';
 import { rerateUpcomingEvents } from './profile';
 import { refreshAllTablesAtom } from './query';
 import { databaseAtom, servicesAtom } from './store';
@@ -56,6 +58,13 @@ export const pickBackupAtom = atom(null, async (get): Promise<BackupPickResult |
   return { backup: result.backup, summary: summarizeBackup(get(databaseAtom), result.backup) };
 });
 
+/** On a new phone, restored reminders and alerts are the first to need the permission. */
+const requestPermissionIfNeededAtom = atom(null, async (get, set) => {
+  if ((await get(expectedNotificationsAtom)).length > 0) {
+    await set(requestNotificationPermissionAtom);
+  }
+});
+
 /** Merges backup and re-rates the events that have not started, in one transaction. */
 export const restoreBackupAtom = atom(null, (get, set, backup: Backup, options: RestoreOptions) => {
   const mergeCounts = get(databaseAtom).transaction((transaction) => {
@@ -64,5 +73,6 @@ export const restoreBackupAtom = atom(null, (get, set, backup: Backup, options: 
     return counts;
   });
   set(refreshAllTablesAtom);
+  set(requestPermissionIfNeededAtom).catch(get(servicesAtom).logError);
   return mergeCounts;
 });

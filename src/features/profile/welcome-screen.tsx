@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RestoreButton } from '../../components/restore-button';
@@ -17,9 +17,14 @@ import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { FONT_FAMILY } from '../../ui/typography';
 import { WelcomeIllustration } from './welcome-illustration';
 
+/** Below this window width, the display variant wraps the title onto a third line. */
+const MINIMUM_DISPLAY_TITLE_WIDTH = 360;
+
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const titleVariant =
+    useWindowDimensions().width < MINIMUM_DISPLAY_TITLE_WIDTH ? 'title' : 'display';
   return (
     <GradientPanel
       planet="saturn"
@@ -29,9 +34,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
         <WelcomeIllustration />
         <Column gap="md" style={styles.text}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={titleVariant}>
             {`${t('profile.welcome.title')}\n`}
-            <Text variant="display" color="accent" style={styles.emphasis}>
+            <Text variant={titleVariant} color="accent" style={styles.emphasis}>
               {t('profile.welcome.titleEmphasis')}
             </Text>
           </Text>

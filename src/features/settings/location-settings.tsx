@@ -2,7 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CityPicker } from '../../components/city-picker';
 import { LocationFailureBanner } from '../../components/location-failure-banner';
@@ -10,11 +10,7 @@ import { useSubmit } from '../../components/use-submit';
 import type { City } from '../../domain/location';
 import { formatCity } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import {
-  cancelLocationRequestAtom,
-  enableDeviceLocationAtom,
-  locationStatusAtom,
-} from '../../state/device-location';
+import { enableDeviceLocationAtom, locationStatusAtom } from '../../state/device-location';
 import {
   currentCityAtom,
   isUsingDeviceLocationAtom,
@@ -25,16 +21,17 @@ import { ListCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/switch-row';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import { useDisclosure } from '../../ui/use-disclosure';
 import { IconTile } from './icon-tile';
 
 export function LocationSettings(): ReactElement {
+  const isLocating = useAtomValue(locationStatusAtom) === 'locating';
   return (
     <>
       <ListCard>
         <CurrentCityRow />
-        <DeviceLocationSwitch />
+        {isLocating ? <LocatingRow /> : <DeviceLocationSwitch />}
       </ListCard>
       <LocationFailureBanner />
     </>
@@ -64,19 +61,29 @@ function CurrentCityRow(): ReactElement {
   );
 }
 
+function LocatingRow(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      leading={<IconTile icon={LocateFixed} color="saturn" />}
+      title={t('location.prompt.useDevice')}
+      subtitle={t('location.prompt.locating')}
+      trailing={<ActivityIndicator aria-hidden color={colors.accent} />}
+    />
+  );
+}
+
 function DeviceLocationSwitch(): ReactElement {
   const isUsingDeviceLocation = useAtomValue(isUsingDeviceLocationAtom);
-  const isLocating = useAtomValue(locationStatusAtom) === 'locating';
   const enableDeviceLocation = useSetAtom(enableDeviceLocationAtom);
-  const cancelLocationRequest = useSetAtom(cancelLocationRequestAtom);
   const updateSettings = useSetAtom(updateSettingsAtom);
 
-  const submitEnable = useSubmit(async () => {
-    await enableDeviceLocation();
-  });
-  const submitDisable = useSubmit(() => {
-    updateSettings({ usesDeviceLocation: false, deviceCity: null });
-    cancelLocationRequest();
+  const submitChange = useSubmit(async (isEnabled: boolean) => {
+    if (isEnabled) {
+      await enableDeviceLocation();
+    } else {
+      updateSettings({ usesDeviceLocation: false, deviceCity: null });
+    }
   });
 
   return (
@@ -84,9 +91,9 @@ function DeviceLocationSwitch(): ReactElement {
       <IconTile icon={LocateFixed} color="saturn" />
       <SwitchRow
         label={t('location.prompt.useDevice')}
-        description={t(isLocating ? 'location.prompt.locating' : 'settings.location.deviceHint')}
-        value={isUsingDeviceLocation || isLocating}
-        onChange={(isEnabled) => (isEnabled ? submitEnable() : submitDisable())}
+        description={t('settings.location.deviceHint')}
+        value={isUsingDeviceLocation}
+        onChange={submitChange}
         style={styles.switchRow}
       />
     </Row>

@@ -1,12 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Planet } from '../../domain/astronomy/planet';
-import { GradientPanel } from '../../ui/gradient-panel';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { GradientCard } from './gradient-card';
 
 interface PageHeaderProps {
   planet: Planet;
@@ -18,16 +16,12 @@ interface PageHeaderProps {
 /** The opening panel of a page under Settings, in the colours of planet. */
 export function PageHeader({ planet, icon, title, message }: PageHeaderProps): ReactElement {
   return (
-    <GradientPanel planet={planet} style={styles.panel}>
+    <GradientCard planet={planet}>
       <Icon source={icon} size={28} color="accent" />
       <Text role="heading" variant="heading">
         {title}
       </Text>
       <Text color="textSecondary">{message}</Text>
-    </GradientPanel>
+    </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, padding: SPACING.xl, borderRadius: RADIUS.card },
-});

@@ -9,13 +9,13 @@ import { t } from '../../i18n/i18n';
 import { profileAtom } from '../../state/profile';
 import { useTimeFormatter } from '../../state/time-formatter';
 import { Divider } from '../../ui/card';
-import { GradientPanel } from '../../ui/gradient-panel';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { GradientCard } from './gradient-card';
 
 export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
   const { name, birth } = useAtomValue(profileAtom);
@@ -26,7 +26,7 @@ export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
 
   return (
     <Touchable aria-label={[actionLabel, title, dateTime, city].join(', ')} onPress={onPress}>
-      <GradientPanel planet="saturn" style={styles.panel}>
+      <GradientCard planet="saturn" style={styles.card}>
         <Row gap="lg">
           <Column isFlexible>
             <Text variant="heading">{title}</Text>
@@ -44,12 +44,12 @@ export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
           </Text>
           <Icon source={ChevronRight} color="accent" />
         </Row>
-      </GradientPanel>
+      </GradientCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 14, padding: SPACING.xl, paddingBottom: 14, borderRadius: RADIUS.card },
+  card: { gap: SPACING.lg, paddingBottom: SPACING.lg },
   action: { flexShrink: 1 },
 });

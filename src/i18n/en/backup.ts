@@ -1,6 +1,6 @@
 export const backup = {
-  title: 'Your journal lives on this phone',
-  message: 'There is no account to recover it from, so keep a backup somewhere else.',
+  title: 'Keep a second copy',
+  message: 'Your journal lives on this phone, with no account to recover it from.',
   export: {
     title: 'Back up',
     message:
@@ -37,7 +37,7 @@ export const backup = {
     replace: 'Use the backup’s',
   },
   errors: {
-    nothingChanged: 'Nothing was changed.',
+    nothingChanged: 'Nothing was changed on this phone.',
     tooLarge: {
       title: 'That file is too large',
       message: 'A backup can be up to {{megabytes}} MB. Check that you picked the right file.',

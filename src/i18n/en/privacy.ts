@@ -1,5 +1,5 @@
 export const privacy = {
-  title: 'Nothing about you is collected',
+  title: 'Nothing is collected',
   message:
     'No account, no adverts and no analytics. Every calculation runs on this phone, offline.',
   notesTitle: 'Your data',
@@ -47,7 +47,7 @@ export const privacy = {
     },
     {
       title: 'Time zone borders',
-      text: 'Timezone Boundary Builder, from data © OpenStreetMap contributors.',
+      text: 'Timezone Boundary Builder, from data ©\u00A0OpenStreetMap contributors.',
       license: 'ODbL',
       source: 'openstreetmap.org/copyright',
     },

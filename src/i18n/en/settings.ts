@@ -21,16 +21,16 @@ export const settings = {
   },
   activeHours: {
     title: 'Active hours',
-    subtitle: 'For suggested times and hour alerts',
+    subtitle: 'For suggestions and alerts',
     start: 'From',
     end: 'Until',
     overnight: 'These hours end on the following day.',
     allDay: 'With the same start and end, the whole day counts.',
   },
   links: {
-    glossary: 'Sanskrit terms in plain words',
-    method: 'Conventions and score tables',
-    backup: 'Keep a copy, or move phones',
+    glossary: 'Sanskrit in plain words',
+    method: 'Rules and score tables',
+    backup: 'Keep a second copy',
     privacy: 'Nothing is collected',
   },
   glossary: {

@@ -25,6 +25,7 @@ test('Settings, then reset', async ({ page }) => {
 });
 
 for (const [location, message] of Object.entries({
+  hanging: 'Finding your location…',
   denied: 'Location access is off',
   failing: 'Your location could not be found',
 })) {
