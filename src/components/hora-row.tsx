@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ScoredSegment, Signal } from '../domain/timing/score';
+import type { Signal } from '../domain/timing/score';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { t } from '../i18n/i18n';
 import { getPlanetName } from '../i18n/names';
@@ -10,22 +10,11 @@ import { PlanetAvatar } from '../ui/planet-glyph';
 import { LARGE_FONT_SCALE, Text } from '../ui/text';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { getSignalTone } from './signal-badge';
+import { listHoraRatings } from './hora-ratings';
 
 /** The height of a row whose text does not wrap. */
 export const HORA_ROW_HEIGHT = 62;
 const NARROW_WINDOW_WIDTH = 360;
-
-/** Returns both halves of hora if their ratings are drawn differently, otherwise the first. */
-function listDistinctSegments({ segments }: ScoredHora): ScoredSegment[] {
-  const [first, second] = segments;
-  const areEqual =
-    first &&
-    second &&
-    first.signal === second.signal &&
-    getSignalTone(first) === getSignalTone(second);
-  return areEqual ? [first] : segments;
-}
 
 interface HoraRowProps {
   hora: ScoredHora;
@@ -46,10 +35,7 @@ export const HoraRow = memo(function HoraRow({
   const isStacked = fontScale >= LARGE_FONT_SCALE;
   const hasAvatar = !isStacked && width >= NARROW_WINDOW_WIDTH;
   const planetName = getPlanetName(hora.lord);
-  const ratings = listDistinctSegments(hora).map((segment) => ({
-    label: t(`astrology.signals.${segment.signal}`),
-    tone: getSignalTone(segment),
-  }));
+  const ratings = listHoraRatings(hora, formatShortTime);
   const periodNames = hora.segments.flatMap(({ inauspiciousPeriod }) =>
     inauspiciousPeriod ? t(`astrology.inauspiciousPeriods.${inauspiciousPeriod}`) : [],
   );

@@ -18,7 +18,7 @@ export function useAlmanacTime(date: CivilDate): (instant: Instant) => string {
       ? formatRelativeTime(instant, date)
       : t('common.timeOnDate', {
           time: formatTime(instant),
-          date: formatDate(instant, 'weekdayShort'),
+          date: formatDate(instant, 'dayAndMonthShort'),
         });
   };
 }

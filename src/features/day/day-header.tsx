@@ -92,7 +92,7 @@ function PlannerButton({ date }: { date: CivilDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  header: { paddingTop: SPACING.sm, paddingBottom: 6 },
   views: { flex: 1 },
   button: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   planner: { paddingHorizontal: 10, borderRadius: RADIUS.input },

@@ -20,6 +20,7 @@ import { CurrentFacts } from './current-facts';
 import { CurrentGuidance } from './current-guidance';
 import { DayTone } from './day-tone';
 import { HoraClock } from './hora-clock';
+import { NextEvent } from './next-event';
 import { NextHoras } from './next-horas';
 import { NowActions } from './now-actions';
 
@@ -33,6 +34,7 @@ export function NowScreen(): ReactElement {
         {city ? (
           <>
             <PolarNotice city={city} />
+            <NextEvent />
             <CurrentAlmanac city={city} />
             <GuidanceNote />
           </>
@@ -54,6 +56,7 @@ export function NowScreen(): ReactElement {
           <GuidanceNote />
           <DayTone dayLord={timing.day.dayLord} />
           <NextHoras />
+          <NextEvent />
           <CurrentAlmanac city={city} />
         </View>
       </ScrollView>

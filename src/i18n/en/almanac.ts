@@ -86,7 +86,7 @@ export const almanac = {
       'A settled, protective mood suits home, comfort and steady progress.',
       'You may meet some resistance. Hear the objection out before you answer it.',
       'Focus comes readily, which suits the task that you most want to achieve.',
-      'A time for endings more than beginnings: close what is open and keep the diary light.',
+      'Finishing goes better than starting. Close what is open and keep the diary light.',
       'People are easier to reach. Ask for the favour or make the introduction.',
       'Goodwill is at its fullest, and work shared with someone you trust goes furthest.',
     ],

@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { openPreview, openTab, pressButton } from './support/steps';
+
+test.beforeEach(async ({ page }) => {
+  await openPreview(page, { sample: 'profile', now: '2027-01-14T22:00:00+05:30' });
+  await openTab(page, 'Day');
+});
+
+test('a swipe across a row shows the next date without opening the row', async ({ page }) => {
+  await page.mouse.move(280, 500);
+  await page.mouse.down();
+  await page.mouse.move(80, 500, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('radio', { name: 'Friday, 15 January' })).toBeChecked();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a picked date starts at its sunrise', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Sunday, 17 January' }).click();
+
+  await expect(page.getByRole('button', { name: /^Sun, 7:10\sam/ })).toBeInViewport();
+});
+
+test('returning to today scrolls to the current row', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Sunday, 17 January' }).click();
+
+  await pressButton(page, 'Back to today');
+
+  await expect(page.getByRole('button', { name: /current hour$/ })).toBeInViewport();
+});
