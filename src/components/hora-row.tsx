@@ -67,7 +67,7 @@ export const HoraRow = memo(function HoraRow({
         </Text>
       </View>
       {hasAvatar && <PlanetAvatar planet={hora.lord} size={36} />}
-      <View style={styles.summary}>
+      <View style={!isStacked && styles.summary}>
         <View style={styles.title}>
           <Text variant="subheading" color={hasAvatar ? 'text' : hora.lord} style={styles.name}>
             {planetName}
@@ -116,8 +116,8 @@ const styles = StyleSheet.create({
     borderLeftWidth: 3,
     borderColor: 'transparent',
   },
-  stackedRow: { flexWrap: 'wrap', gap: 0 },
-  stackedTimes: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedTimes: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   summary: { flex: 1 },
   title: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { useAtom, useAtomValue } from 'jotai';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { HeaderActions } from '../../components/tab-header';
 import type { CivilDate } from '../../domain/time/civil-date';
@@ -20,6 +20,9 @@ import { Touchable } from '../../ui/touchable';
 import { currentDateAtom } from './current-date';
 import { WeekStrip } from './week-strip';
 
+/** The window width that the header needs with labelled buttons, at the default font size. */
+const LABELLED_HEADER_WIDTH = 320;
+const MAXIMUM_LABEL_SCALE = 1.2;
 const VIEW_OPTIONS = DAY_VIEWS.map((value) => ({ value, label: t(`day.views.${value}`) }));
 
 interface DayHeaderProps {
@@ -62,13 +65,22 @@ export function DayHeader({ date, onSelectDate }: DayHeaderProps): ReactElement 
   );
 }
 
+/** Returns whether the header has room for the labels of its buttons beside their icons. */
+function useShowsLabels(): boolean {
+  const { fontScale, width } = useWindowDimensions();
+  return width >= LABELLED_HEADER_WIDTH * Math.min(fontScale, MAXIMUM_LABEL_SCALE);
+}
+
 function TodayButton({ onPress }: { onPress(): void }): ReactElement {
+  const showsLabel = useShowsLabels();
   return (
     <Touchable aria-label={t('day.backToToday')} hasHaptic onPress={onPress} style={styles.button}>
-      <Icon source={Undo2} size={15} color="accent" />
-      <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
-        {t('common.today')}
-      </Text>
+      <Icon source={Undo2} size={showsLabel ? 15 : 22} color="accent" />
+      {showsLabel && (
+        <Text variant="labelStrong" color="accent" maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}>
+          {t('common.today')}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -76,6 +88,7 @@ function TodayButton({ onPress }: { onPress(): void }): ReactElement {
 function PlannerButton({ date }: { date: CivilDate }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const showsLabel = useShowsLabels();
   const month = formatCivilDate(date, 'monthAndYearShort');
   return (
     <Touchable
@@ -84,9 +97,11 @@ function PlannerButton({ date }: { date: CivilDate }): ReactElement {
       style={[styles.button, styles.planner, { backgroundColor: colors.neutralBackground }]}
     >
       <Icon source={CalendarDays} size={17} />
-      <Text variant="label" maxFontSizeMultiplier={1.1}>
-        {month}
-      </Text>
+      {showsLabel && (
+        <Text variant="label" maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}>
+          {month}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GlossaryLinks } from '../../components/glossary-term';
@@ -30,13 +30,18 @@ export function HoursView({ day }: { day: VedicDay }): ReactElement {
     day.date,
     currentHoraIndex !== null,
   );
-  const tableProps = {
-    day,
-    horas,
-    currentHoraIndex,
-    onSelect: setSelectedHora,
-    onCurrentRowLayout: scrollToAnchor,
-  };
+  const tableProps = useMemo(
+    () => ({
+      day,
+      horas,
+      currentHoraIndex,
+      onSelect: setSelectedHora,
+      onCurrentRowLayout: scrollToAnchor,
+    }),
+    [day, horas, currentHoraIndex, scrollToAnchor],
+  );
+  // A newly picked date opens at its sunrise, so its night table can render after the first frame.
+  const nightTableProps = useDeferredValue(tableProps);
 
   return (
     <>
@@ -51,7 +56,7 @@ export function HoursView({ day }: { day: VedicDay }): ReactElement {
         <HoraTableHeading day={day} half="daytime" />
         <HoraTable half="daytime" {...tableProps} />
         <HoraTableHeading day={day} half="night" />
-        <HoraTable half="night" {...tableProps} />
+        <HoraTable half="night" {...nightTableProps} />
         <Column gap="lg" style={styles.footer}>
           <GlossaryLinks terms={['hora', 'choghadiya']} />
           <GuidanceNote />

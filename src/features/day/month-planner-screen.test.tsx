@@ -76,7 +76,7 @@ describe('month planner', () => {
     const user = await openPlanner();
     await pickMonth(user, ['1900s', '1900', 'Jan']);
 
-    await pressButton(user, /^Monday, 1 January/);
+    await pressButton(user, /^Monday, 1 January, /);
     await selectOption(user, 'Almanac');
 
     expect(screen.getByLabelText(/^Tithi: Krishna Amavasya/)).toBeOnTheScreen();
