@@ -52,3 +52,11 @@ export function createAnalysisAtom(analysisId: string): Atom<SavedAnalysis> {
 /** The analysis that supplies the form's initial values. It resets when the form's screen unmounts. */
 export const editedAnalysisAtom = atom<SavedAnalysis | null>(null);
 editedAnalysisAtom.onMount = (setEditedAnalysis) => () => setEditedAnalysis(null);
+
+/** The form's React key, so that each edit remounts the form, also for the same analysis. */
+export const editCountAtom = atom(0);
+
+export const startEditAtom = atom(null, (_get, set, analysis: SavedAnalysis) => {
+  set(editedAnalysisAtom, analysis);
+  set(editCountAtom, (editCount) => editCount + 1);
+});

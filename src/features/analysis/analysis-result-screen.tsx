@@ -14,7 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { SPACING } from '../../ui/theme';
-import { createAnalysisAtom, deleteAnalysisAtom, editedAnalysisAtom } from './analysis-atoms';
+import { createAnalysisAtom, deleteAnalysisAtom, startEditAtom } from './analysis-atoms';
 import { describeSearch } from './describe-search';
 import { EmptyResult } from './empty-result';
 import { ResultNotes } from './result-notes';
@@ -27,14 +27,14 @@ export function AnalysisResultScreen({
   const { analysisId } = route.params;
   const analysis = useAtomValue(useMemo(() => createAnalysisAtom(analysisId), [analysisId]));
   const today = useAtomValue(todayAtom);
-  const setEditedAnalysis = useSetAtom(editedAnalysisAtom);
+  const startEdit = useSetAtom(startEditAtom);
   const deleteAnalysis = useSetAtom(deleteAnalysisAtom);
   const hasWindows = analysis.result.windows.length + analysis.result.laterWindows.length > 0;
 
   const editAnalysis = useCallback(() => {
-    setEditedAnalysis(analysis);
+    startEdit(analysis);
     navigation.popTo('Analysis');
-  }, [analysis, navigation, setEditedAnalysis]);
+  }, [analysis, navigation, startEdit]);
   const confirmDelete = useConfirmedDelete(
     { title: t('analysis.result.deleteTitle'), message: t('analysis.result.deleteMessage') },
     () => {

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { CityPrompt } from '../../components/city-prompt';
 import { currentCityAtom } from '../../state/location';
 import { Screen } from '../../ui/screen';
-import { editedAnalysisAtom } from './analysis-atoms';
+import { editCountAtom, editedAnalysisAtom } from './analysis-atoms';
 import { AnalysisForm } from './analysis-form';
 import { AnalysisHistory } from './analysis-history';
 
 export function AnalysisScreen(): ReactElement {
   const city = useAtomValue(currentCityAtom);
   const editedAnalysis = useAtomValue(editedAnalysisAtom);
+  const editCount = useAtomValue(editCountAtom);
 
   if (!city) {
     return (
@@ -21,7 +22,7 @@ export function AnalysisScreen(): ReactElement {
     );
   }
   return (
-    <AnalysisForm key={editedAnalysis?.id} city={city} editedAnalysis={editedAnalysis}>
+    <AnalysisForm key={editCount} city={city} editedAnalysis={editedAnalysis}>
       <AnalysisHistory />
     </AnalysisForm>
   );

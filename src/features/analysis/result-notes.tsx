@@ -4,6 +4,7 @@ import { GlossaryLinks } from '../../components/glossary-term';
 import type { SavedAnalysis } from '../../database/analyses';
 import { getItem } from '../../domain/array';
 import { CATEGORY_PLANETS } from '../../domain/timing/category';
+import { INAUSPICIOUS_PERIOD_NAMES } from '../../domain/timing/inauspicious-period';
 import type { TimingWindow } from '../../domain/timing/windows';
 import { t } from '../../i18n/i18n';
 import { getPlanetName } from '../../i18n/names';
@@ -30,6 +31,7 @@ export function ResultNotes({
 
   return (
     <Column gap="sm">
+      <GlossaryLinks terms={['choghadiya', 'tarabala', 'chandrabala']} />
       {reasons.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('analysis.result.excluded', {
@@ -42,7 +44,9 @@ export function ResultNotes({
           {t('analysis.result.moonOrder')}
         </Text>
       )}
-      <GlossaryLinks terms={['choghadiya', 'tarabala', 'chandrabala', 'rahuKaal']} />
+      {result.exclusions.includes('inauspiciousPeriod') && (
+        <GlossaryLinks terms={INAUSPICIOUS_PERIOD_NAMES} />
+      )}
     </Column>
   );
 }

@@ -9,7 +9,7 @@ import type { SavedAnalysis } from '../../database/analyses';
 import type { CivilDate } from '../../domain/time/civil-date';
 import { toLocalDateTime } from '../../domain/time/time-zone';
 import type { TimingWindow } from '../../domain/timing/windows';
-import { formatCivilDate, formatRelativeDate } from '../../i18n/format';
+import { formatRelativeDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { createTimeFormatter } from '../../i18n/time-formatter';
 import { uses24HourClockAtom } from '../../state/settings';
@@ -45,10 +45,7 @@ export const WindowCard = memo(function WindowCard({
   const time = createTimeFormatter(city.timeZone, uses24HourClock).formatTimeRange(window);
   // window.date is the Vedic date, which is the previous civil date between midnight and sunrise.
   const civilDate = toLocalDateTime(window.start, city.timeZone).date;
-  const date = t('analysis.result.date', {
-    day: formatRelativeDate(civilDate, today, 'weekdayName'),
-    date: formatCivilDate(civilDate, 'dayAndMonthShort'),
-  });
+  const date = formatRelativeDate(civilDate, today, 'weekdayShort');
 
   function planEvent(): void {
     navigation.navigate('NewEvent', {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { createRange } from '../../domain/array';
@@ -6,6 +7,7 @@ import type { Planet } from '../../domain/astronomy/planet';
 import type { ScoredSegment } from '../../domain/timing/score';
 import { joinDetails } from '../../i18n/format';
 import { getHoraName } from '../../i18n/names';
+import { GradientPanel } from '../../ui/gradient-panel';
 import { OrbGroup } from '../../ui/planet-orb';
 import { GRADIENT_THEME } from '../../ui/theme';
 import { CardCanvas } from './card-canvas';
@@ -27,7 +29,7 @@ export function ArchetypeCard({ segment }: { segment: ScoredSegment }): ReactEle
   const { name, sentence } = getArchetype(segment);
   return (
     <CardCanvas
-      planet={horaLord}
+      background={<GradientPanel planet={horaLord} style={StyleSheet.absoluteFill} />}
       description={joinDetails([rating, name, sentence])}
       drawing={<ArchetypeDrawing planet={horaLord} />}
     >

@@ -2,40 +2,42 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { Planet } from '../../domain/astronomy/planet';
 import { t } from '../../i18n/i18n';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GRADIENT_THEME, type Theme, ThemeOverrideContext } from '../../ui/theme';
 import { CARD_HEIGHT, CARD_WIDTH } from './card-size';
 
 interface CardCanvasProps {
-  planet: Planet;
   /** The card's content for screen readers. */
   description: string;
-  /** SVG elements in card units, drawn between the gradient and children. */
+  theme?: Theme;
+  background: ReactNode;
+  /** SVG elements in card units, drawn between background and children. */
   drawing: ReactNode;
   children: ReactNode;
 }
 
+/** Stacks the layers of a card, in colours that do not follow the system's colour scheme. */
 export function CardCanvas({
-  planet,
   description,
+  theme = GRADIENT_THEME,
+  background,
   drawing,
   children,
 }: CardCanvasProps): ReactElement {
   return (
-    <GradientPanel
+    <View
       accessible
       role="img"
       aria-label={t('share.preview', { description })}
-      planet={planet}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.background }]}
     >
+      {background}
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}>
           {drawing}
         </Svg>
       </View>
-      {children}
-    </GradientPanel>
+      <ThemeOverrideContext value={theme}>{children}</ThemeOverrideContext>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, G } from 'react-native-svg';
 
 import type { Planet } from '../../domain/astronomy/planet';
@@ -9,6 +10,7 @@ import { t } from '../../i18n/i18n';
 import { getPlanetName } from '../../i18n/names';
 import { currentAntardashaAtom, currentMahadashaAtom, hasBirthTimeAtom } from '../../state/profile';
 import { getPointOnCircle } from '../../ui/geometry';
+import { GradientPanel } from '../../ui/gradient-panel';
 import { OrbGroup } from '../../ui/planet-orb';
 import { GRADIENT_THEME } from '../../ui/theme';
 import { CardCanvas } from './card-canvas';
@@ -16,7 +18,7 @@ import { CardSignature } from './card-signature';
 import { CardText } from './card-text';
 import { PlanetMarker } from './planet-marker';
 
-const ORBIT_CENTER = { x: 240, y: 308 };
+const ORBIT_CENTER = { x: 234, y: 312 };
 const ORBIT_RADIUS = 88;
 
 /** Shows lords only: Dasha dates or progress would narrow down the birth time. */
@@ -33,7 +35,7 @@ export function ChapterCard(): ReactElement {
   ]);
   return (
     <CardCanvas
-      planet={lord}
+      background={<GradientPanel planet={lord} style={StyleSheet.absoluteFill} />}
       description={joinDetails([overline, name, details, theme])}
       drawing={<ChapterDrawing lord={lord} antardashaLord={antardashaLord} />}
     >
@@ -46,7 +48,7 @@ export function ChapterCard(): ReactElement {
       <CardText variant="label" align="left" top={118} color={lord}>
         {details}
       </CardText>
-      <CardText variant="quote" align="left" top={150} width={170}>
+      <CardText variant="quote" align="left" top={146} width={236}>
         {theme}
       </CardText>
       <CardSignature align="left" />

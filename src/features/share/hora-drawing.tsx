@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Circle, G, Path, Polygon } from 'react-native-svg';
 
 import { HORA_LORDS, type HoraLord } from '../../domain/astronomy/planet';
 import { getPointOnCircle } from '../../ui/geometry';
+import { GradientPanel } from '../../ui/gradient-panel';
 import { OrbGroup } from '../../ui/planet-orb';
 import { GRADIENT_THEME, LIGHT_THEME } from '../../ui/theme';
-import { CARD_HEIGHT, CARD_WIDTH } from './card-size';
+import { CARD_WIDTH, useCardScale } from './card-size';
 import { PlanetMarker } from './planet-marker';
 
-const CARD_PATH = `M0 0H${CARD_WIDTH}V${CARD_HEIGHT}H0Z`;
-const ARCH_PATH = 'M36 270V166A144 144 0 0 1 324 166V270Z';
+const ARCH = { left: 36, top: 22, width: 288, height: 248 };
 const ARCH_BORDER_PATH = 'M30 276V166A150 150 0 0 1 330 166V276Z';
 const SPARKLE_PATH = 'M0 -9Q1 -1 9 0Q1 1 0 9Q-1 1 -9 0Q-1 -1 0 -9Z';
 const SPARKLE_INSET = 38;
@@ -18,16 +19,29 @@ const STAR_RADIUS = 94;
 /** Each weekday's lord is three horas after the previous one's, so the weekdays form a heptagram. */
 const WEEKDAY_STEP_DEGREES = (3 * 360) / HORA_LORDS.length;
 
-/** Paper with an arched window, which shows the seven lords clockwise in hora order from lord. */
+export function ArchWindow({ lord }: { lord: HoraLord }): ReactElement {
+  const scale = useCardScale();
+  const width = ARCH.width * scale;
+  const shape = {
+    left: ARCH.left * scale,
+    top: ARCH.top * scale,
+    width,
+    height: ARCH.height * scale,
+    borderTopLeftRadius: width / 2,
+    borderTopRightRadius: width / 2,
+  };
+  return <GradientPanel planet={lord} style={[styles.arch, shape]} />;
+}
+
+/** The border of ArchWindow, and inside it the seven lords, clockwise in hora order from lord. */
 export function HoraDrawing({ lord }: { lord: HoraLord }): ReactElement {
-  const { background, chartStroke } = LIGHT_THEME.colors;
+  const { chartStroke } = LIGHT_THEME.colors;
   const vertices = HORA_LORDS.map((planet, index) => {
     const angle = (index - HORA_LORDS.indexOf(lord)) * WEEKDAY_STEP_DEGREES - 90;
     return { planet, center: getPointOnCircle(STAR_CENTER, STAR_RADIUS, angle) };
   });
   return (
     <>
-      <Path d={CARD_PATH + ARCH_PATH} fillRule="evenodd" fill={background} />
       <Path d={ARCH_BORDER_PATH} fill="none" stroke={chartStroke} strokeWidth={0.9} />
       {[SPARKLE_INSET, CARD_WIDTH - SPARKLE_INSET].map((x) => (
         <Path
@@ -54,3 +68,7 @@ export function HoraDrawing({ lord }: { lord: HoraLord }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  arch: { position: 'absolute' },
+});

@@ -25,7 +25,7 @@ export const share = {
     approximate:
       'Without a birth time your chapter is approximate, so the card leaves out the period within it.',
     alternatives:
-      'Without a birth time your chapter could also be {{planets}}, so the card leaves out the period within it.',
+      'Without a birth time this is approximate: your chapter could also be {{planets}}.',
     themes: {
       sun: 'Learning to stand in my own light.',
       moon: 'Finding out where, and with whom, I am at home.',

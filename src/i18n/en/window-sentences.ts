@@ -60,9 +60,9 @@ export const windowSentences = {
   },
   clauses: {
     amrit: 'and it falls in one of the day’s best stretches',
-    shubh: 'and it falls in a stretch known for goodwill',
-    labh: 'and it falls in a stretch that rewards effort',
-    char: 'and it falls in a stretch that keeps things moving',
+    shubh: 'and this part of the day carries goodwill',
+    labh: 'and it comes at a rewarding time of day',
+    char: 'and things move easily at this time',
     rog: 'though this stretch can be tiring, so keep it short',
     kaal: 'though this stretch runs slow, so allow extra time',
     udveg: 'though this stretch is restless, so settle first',
