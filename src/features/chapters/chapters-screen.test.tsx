@@ -40,6 +40,16 @@ describe('current chapter', () => {
   });
 });
 
+describe('Validate past event', () => {
+  it('opens the validator form', async () => {
+    const { user } = await renderChapters();
+
+    await pressButton(user, 'Validate past event');
+
+    expect(screen.getByRole('button', { name: /^Date/ })).toBeOnTheScreen();
+  });
+});
+
 describe('timeline', () => {
   it('describes the Mahadashas in order', async () => {
     await renderChapters();

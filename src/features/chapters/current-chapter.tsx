@@ -11,14 +11,14 @@ import { computeElapsedPercent } from '../../domain/time/instant';
 import { t } from '../../i18n/i18n';
 import { getPlanetName } from '../../i18n/names';
 import { currentAntardashaAtom, currentMahadashaAtom, hasBirthTimeAtom } from '../../state/profile';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import type { TextVariant } from '../../ui/typography';
 import { coarseInstantAtom } from './chapters-state';
 import { usePeriodFormatter } from './period-formatter';
@@ -32,7 +32,7 @@ export function CurrentChapter(): ReactElement {
   const antardashaLordName = getPlanetName(antardasha.lord);
 
   return (
-    <GradientPanel planet={mahadasha.lord} style={styles.panel}>
+    <GradientCard planet={mahadasha.lord} style={styles.panel}>
       <Column>
         <TermLabel term="mahadasha" variant="overline" text={t('chapters.current.mahadasha')} />
         <Row gap="lg" style={styles.summary}>
@@ -72,7 +72,7 @@ export function CurrentChapter(): ReactElement {
           />
         </Row>
       </Column>
-    </GradientPanel>
+    </GradientCard>
   );
 }
 
@@ -111,7 +111,7 @@ function DashaProgress({ period, label }: { period: DashaPeriod; label: string }
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.lg, padding: 18, paddingBottom: SPACING.lg, borderRadius: RADIUS.card },
+  panel: { gap: SPACING.lg, padding: 18, paddingBottom: SPACING.lg },
   summary: { alignItems: 'flex-start', paddingRight: SPACING.sm, marginBottom: SPACING.md },
   // The touch target overlaps its neighbours so that the label takes only the height of its text.
   term: {

@@ -9,13 +9,13 @@ import { t } from '../../i18n/i18n';
 import { getSignName } from '../../i18n/names';
 import { moonSignAtom } from '../../state/moon-sign';
 import { ListCard } from '../../ui/card';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { PhaseIcon } from './phase-icon';
 import { SadeSatiCard } from './sade-sati-card';
 import { SadeSatiCycles } from './sade-sati-cycles';
@@ -39,7 +39,7 @@ export function SadeSatiScreen(): ReactElement {
 
 function Introduction({ moonSign }: { moonSign: number }): ReactElement {
   return (
-    <GradientPanel planet="saturn" style={styles.introduction}>
+    <GradientCard planet="saturn" style={styles.introduction}>
       <Row gap="lg">
         <Column isFlexible>
           <Text role="heading" variant="heading">
@@ -51,7 +51,7 @@ function Introduction({ moonSign }: { moonSign: number }): ReactElement {
       <Text color="textSecondary">
         {t('sadeSati.introduction', { sign: getSignName(moonSign) })}
       </Text>
-    </GradientPanel>
+    </GradientCard>
   );
 }
 
@@ -79,6 +79,6 @@ function PhaseDescriptions({ moonSign }: { moonSign: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADIUS.card },
+  introduction: { gap: SPACING.md, padding: SPACING.xl },
   phase: { padding: SPACING.lg },
 });

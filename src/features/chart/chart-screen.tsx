@@ -42,7 +42,7 @@ export function ChartScreen(): ReactElement {
       <ChartDiagram chart={chart} chartStyle={chartStyle} onSelectPlanet={setSelectedPlanet} />
       <ChartControls division={chart.division} onChangeDivision={setDivision} />
       <Text variant="caption" color="textSecondary" isCentered>
-        {legend} {t('chart.legend.hint')}
+        {`${legend}\n${t('chart.legend.hint')}`}
       </Text>
       <PlacementTable chart={chart} onSelectPlanet={setSelectedPlanet} />
       <GlossaryLinks terms={['lagna', 'nakshatra', 'pada', 'navamsa']} />

@@ -16,11 +16,14 @@ import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { PlanetAvatar } from '../../ui/planet-glyph';
-import { LARGE_FONT_SCALE, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { ChartDivision, DivisionalChart } from './chart-state';
 import { formatPosition } from './format-position';
+
+/** The window width, at a font scale of 1, from which the badge fits beside the text. */
+const MINIMUM_SIDE_BADGE_WIDTH = 375;
 
 const DIGNITY_TONES: Record<Dignity, Signal> = {
   exalted: 'supportive',
@@ -78,7 +81,8 @@ interface PlacementRowProps {
 }
 
 function PlacementRow({ placement, division, onPress }: PlacementRowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MINIMUM_SIDE_BADGE_WIDTH;
   const name = getPlanetName(placement.planet);
   const position = t('chart.inSign', { sign: formatPosition(placement, division) });
   const details = usePlacementDetails(placement, division);
@@ -99,7 +103,7 @@ function PlacementRow({ placement, division, onPress }: PlacementRowProps): Reac
         <Text variant="caption" color="textSecondary">
           {details}
         </Text>
-        {isStacked && <Row>{badge}</Row>}
+        {isStacked && <Row style={styles.stackedBadge}>{badge}</Row>}
       </Column>
       {!isStacked && badge}
     </Touchable>
@@ -107,6 +111,7 @@ function PlacementRow({ placement, division, onPress }: PlacementRowProps): Reac
 }
 
 const styles = StyleSheet.create({
+  stackedBadge: { marginTop: 6 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

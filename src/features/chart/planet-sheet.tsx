@@ -10,12 +10,12 @@ import { getPlanetName, getSignName } from '../../i18n/names';
 import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import type { ChartDivision, DivisionalChart } from './chart-state';
 import { explainPlacement } from './placement-explanation';
 
@@ -61,12 +61,12 @@ export function PlanetSheet({
         )
       }
     >
-      <GradientPanel planet={planet} style={styles.panel}>
+      <GradientCard planet={planet} style={styles.panel}>
         <Column isFlexible>
           <Text variant="subheading">{t(`chart.placements.planets.${planet}.meaning`)}</Text>
         </Column>
         <PlanetOrb planet={planet} size={52} />
-      </GradientPanel>
+      </GradientCard>
       {isNavamsa && <Banner message={t('chart.detail.navamsaNote')} />}
       {planet === 'moon' && chart.ascendant === null && (
         <Banner message={t('chart.detail.uncertainMoon')} />
@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
     paddingRight: SPACING.xl,
-    borderRadius: RADIUS.card,
   },
   paragraph: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -47,5 +47,5 @@ export const sadeSati = {
   nextCycle: 'Next',
   gap: 'Pause',
   retrogradeNote:
-    'Saturn appears to move backwards for part of each year, so a phase can pause or return.',
+    'Saturn appears to move backwards for part of each year, so a phase can pause or return. The progress bar shows pauses in gold.',
 } as const;
