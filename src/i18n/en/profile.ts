@@ -16,7 +16,7 @@ export const profile = {
   time: 'Time',
   unknownTime: 'I don’t know my birth time',
   unknownTimeValue: 'Unknown',
-  unknownTimeSummary: 'time unknown',
+  unknownTimeSummary: 'time\u00A0unknown',
   unknownTimeHint:
     'Noon is used instead. Your chart will have no rising sign or houses, and chapter dates will be approximate.',
   city: 'Place',

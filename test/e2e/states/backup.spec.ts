@@ -49,6 +49,7 @@ test('a truncated file, then one with other birth details', async ({ page }) => 
   await chooseFile(page, 'Choose a backup file', TRUNCATED_FILE);
   await expect(page.getByText('That file is incomplete or not a backup')).toBeVisible();
   await checkState(page, 'backup-file-error');
+  await pressButton(page, 'Done');
 
   await chooseFile(page, 'Choose a backup file', BACKUP_PATH);
   await expect(page.getByRole('radio', { name: /^Keep this phone’s/ })).toBeChecked();
@@ -60,6 +61,7 @@ test('restoring from the welcome screen', async ({ page }) => {
   await chooseFile(page, 'Restore a backup', TRUNCATED_FILE);
   await expect(page.getByText('That file is incomplete or not a backup')).toBeVisible();
   await checkState(page, 'backup-welcome-file-error');
+  await pressButton(page, 'Done');
 
   await chooseFile(page, 'Restore a backup', BACKUP_PATH);
   await pressButton(page, 'Restore');

@@ -53,6 +53,17 @@ test('editing birth details', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Edit birth details.*7:45/ })).toBeVisible();
 });
 
+test('discarding edited birth details', async ({ page }) => {
+  await openSettings(page);
+  await pressButton(page, /^Edit birth details/);
+  await pickTime(page, 'Time', '07:45');
+  await goBack(page);
+
+  await answerConfirmation(page, 'Discard');
+
+  await expect(page.getByRole('button', { name: /^Edit birth details.*6:30/ })).toBeVisible();
+});
+
 test('the reference pages of Settings', async ({ page }) => {
   await openSettings(page);
   await pressButton(page, /^Glossary/);
