@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { AppRegistry } from 'react-native';
 
 import { App } from '../src/app';
+import { suppressClickAfterDrag } from './drag-click';
 import { parseParameters } from './parameters';
 import { createPreviewServices } from './preview-services';
 import { resolveSampleCities } from './samples/sample-cities';
@@ -10,6 +11,7 @@ import { SystemUi } from './system-ui/system-ui';
 export async function startPreview(): Promise<void> {
   const parameters = parseParameters(window.location.search);
   const services = createPreviewServices(parameters, await resolveSampleCities(parameters));
+  suppressClickAfterDrag();
   registerRootComponent(() => <App services={services} />);
 
   // A second root keeps the stand-ins outside the app's providers and above its modals.

@@ -48,6 +48,12 @@ function AppLoader({ services }: { services: Services }): ReactElement | null {
     }
   }, [isLoading, services]);
 
+  useEffect(() => {
+    if (fontError) {
+      services.logError(fontError);
+    }
+  }, [fontError, services]);
+
   if (isLoading) {
     return null;
   }

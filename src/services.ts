@@ -81,6 +81,7 @@ export interface CalendarEvent extends Interval {
 
 export interface Toast {
   kind: 'success' | 'error';
+  /** iOS shows one line of about 27 characters. */
   title: string;
 }
 

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { intersectIntervals, type Interval } from '../domain/time/instant';
 import type { Category } from '../domain/timing/category';
 import { selectEventSegment } from '../domain/timing/event-segment';
+import { hasCaution } from '../domain/timing/score';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
@@ -43,9 +44,7 @@ export function HoraDetailSheet({
   const navigation = useNavigation();
   const { formatDate, formatTimeRange } = useTimeFormatter();
   const eventSegment = selectEventSegment(hora.segments, useAtomValue(currentMinuteAtom));
-  const cautionSegment = hora.segments.find(
-    ({ inauspiciousPeriod, signal }) => inauspiciousPeriod !== null || signal === 'care',
-  );
+  const cautionSegment = hora.segments.find(hasCaution);
 
   function addEvent({ start, end }: Interval): void {
     onClose();

@@ -1,7 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,11 +10,10 @@ import { t } from '../i18n/i18n';
 import { enableDeviceLocationAtom, locationStatusAtom } from '../state/device-location';
 import { selectManualCityAtom } from '../state/location';
 import { profileAtom } from '../state/profile';
-import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Column } from '../ui/layout';
+import { LocationFailureBanner } from './location-failure-banner';
 import { useSubmit } from './use-submit';
-import { useSystemSettingsAction } from './use-system-settings-action';
 
 interface LocationChoicesProps {
   onChosen?(): void;
@@ -40,7 +38,6 @@ export function LocationChoices({
   const status = useAtomValue(locationStatusAtom);
   const enableDeviceLocation = useSetAtom(enableDeviceLocationAtom);
   const submitCity = useCitySubmit(onChosen);
-  const systemSettingsAction = useSystemSettingsAction();
 
   const submitDeviceLocation = useSubmit(async () => {
     if (await enableDeviceLocation()) {
@@ -50,15 +47,7 @@ export function LocationChoices({
 
   return (
     <Column gap="sm" style={styles.choices}>
-      {(status === 'denied' || status === 'failed') && (
-        <Banner
-          tone="care"
-          icon={LocateOff}
-          title={t(`location.prompt.${status}Title`)}
-          message={t(`location.prompt.${status}Message`)}
-          action={status === 'denied' ? systemSettingsAction : undefined}
-        />
-      )}
+      <LocationFailureBanner />
       <Button
         icon={LocateFixed}
         label={t(status === 'locating' ? 'location.prompt.locating' : 'location.prompt.useDevice')}

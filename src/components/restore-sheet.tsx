@@ -88,9 +88,5 @@ function BackupContents({ summary }: { summary: BackupSummary }): ReactElement {
 }
 
 function describeMerge({ addedCount, updatedCount }: MergeCounts): string {
-  return joinDetails([
-    t('backup.restore.succeeded'),
-    addedCount > 0 && t('backup.restore.added', { count: addedCount }),
-    updatedCount > 0 && t('backup.restore.updated', { count: updatedCount }),
-  ]);
+  return t('backup.restore.succeeded', { count: addedCount + updatedCount });
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getItem } from '../domain/array';
-import type { ScoredSegment } from '../domain/timing/score';
+import { hasCaution, type ScoredSegment } from '../domain/timing/score';
 import { t } from '../i18n/i18n';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
@@ -13,12 +13,12 @@ import { SPACING } from '../ui/theme';
 /** Lists what suits segments, which belong to one hora. A caution rules out new beginnings. */
 export function SuggestedActions({ segments }: { segments: ScoredSegment[] }): ReactElement {
   const { horaLord } = getItem(segments, 0);
-  const hasCaution = segments.some(
-    ({ inauspiciousPeriod, signal }) => inauspiciousPeriod !== null || signal === 'care',
+  const actions = t(
+    `horas.${horaLord}.${segments.some(hasCaution) ? 'ongoingActions' : 'actions'}`,
+    {
+      returnObjects: true,
+    },
   );
-  const actions = t(`horas.${horaLord}.${hasCaution ? 'ongoingActions' : 'actions'}`, {
-    returnObjects: true,
-  });
   return (
     <Row role="list" aria-label={t('horas.suggestedActions')} isWrapping style={styles.actions}>
       {actions.map((action) => (

@@ -28,11 +28,6 @@ export function isSameDraftTarget(first: DraftTarget, second: DraftTarget): bool
   );
 }
 
-export function getJournalDraft(database: Database, key: string): JournalDraft | null {
-  const query = database.select().from(journalDraftsTable).where(eq(journalDraftsTable.key, key));
-  return query.get() ?? null;
-}
-
 /** Returns the most recently edited draft of target. */
 export function findJournalDraft(database: Database, target: DraftTarget): JournalDraft | null {
   return listJournalDrafts(database).find((draft) => isSameDraftTarget(draft, target)) ?? null;

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { getItem } from '../domain/array';
-import { containsInstant } from '../domain/time/instant';
+import { containsInstant, type Instant } from '../domain/time/instant';
 import { getDateInterval } from '../domain/time/time-zone';
 import type { Hora } from '../domain/timing/hora';
 import { type ScoredSegment, scoreSegment } from '../domain/timing/score';
@@ -29,6 +29,12 @@ export const currentVedicDayAtom = atom((get): VedicDay | null => {
   return (
     get(nearbyVedicDaysAtom).find((day) => day.sunrise <= now && now < day.nextSunrise) ?? null
   );
+});
+
+/** The start of a Vedic day that begins later today. */
+export const upcomingSunriseAtom = atom((get): Instant | undefined => {
+  const now = get(currentInstantAtom);
+  return get(nearbyVedicDaysAtom).find((day) => day.sunrise > now)?.sunrise;
 });
 
 const currentDaySegmentsAtom = atom((get): ScoredSegment[] => {

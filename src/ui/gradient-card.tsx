@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GradientPanel } from './gradient-panel';
-import { RADIUS, useTheme } from './theme';
+import { RADIUS, SPACING, useTheme } from './theme';
 
 /** A rounded GradientPanel. It has a border in the dark theme, whose background matches its top. */
 export function GradientCard({
@@ -15,5 +15,5 @@ export function GradientCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card },
+  card: { gap: SPACING.sm, padding: SPACING.xl, borderRadius: RADIUS.card },
 });

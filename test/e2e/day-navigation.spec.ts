@@ -15,6 +15,7 @@ test('a swipe to the left shows the next date', async ({ page }) => {
   await page.mouse.up();
 
   await expect(page.getByRole('radio', { name: 'Friday, 15 January' })).toBeChecked();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a picked date starts at its sunrise', async ({ page }) => {

@@ -43,6 +43,7 @@ export interface TestDeviceOptions {
   launchTarget?: NotificationTarget;
 }
 
+const MAXIMUM_TOAST_LENGTH = 27;
 const CITY_DATABASE_PATH = path.join(__dirname, '../../assets/cities.db');
 let cityClient: Promise<SqliteClient> | undefined;
 
@@ -118,7 +119,14 @@ export function createTestDevice(initialClient: SqliteClient, options: TestDevic
     pickFile: fakes.filePicker.pickFile,
     openCalendarEditor: fakes.calendar.openCalendarEditor,
     openSystemSettings: fakes.systemSettings.openSystemSettings,
-    showToast: (toast) => toasts.push(toast),
+    showToast(toast) {
+      if (toast.title.length > MAXIMUM_TOAST_LENGTH) {
+        console.error(
+          `toast title must have at most ${MAXIMUM_TOAST_LENGTH} characters, received "${toast.title}"`,
+        );
+      }
+      toasts.push(toast);
+    },
     showConfirmation: (confirmation) =>
       dialogs.showOverlay<boolean>((close) => (
         <TestConfirmation {...confirmation} onClose={close} />

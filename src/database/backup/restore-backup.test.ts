@@ -5,7 +5,7 @@ import { buildJournalDraft, buildProfile } from '../../../test/support/builders'
 import { DELHI, LONDON } from '../../../test/support/cities';
 import { createTestDatabase } from '../../../test/support/test-database';
 import type { Database } from '../database';
-import { getJournalDraft, saveJournalDraft } from '../journal-drafts';
+import { listJournalDrafts, saveJournalDraft } from '../journal-drafts';
 import { getProfile, saveProfile } from '../profile';
 import { getSettings, updateSettings } from '../settings';
 import { type Backup, backupSchema } from './backup-schema';
@@ -131,7 +131,9 @@ it('keeps a stored draft when the backup has a newer one with the same key', () 
 
   restoreFixture({ journalDrafts: [buildJournalDraft({ key: 'new', updatedAt: 2 })] });
 
-  expect(getJournalDraft(database, 'new')?.text).toBe('Stored');
+  expect(listJournalDrafts(database)).toContainEqual(
+    expect.objectContaining({ key: 'new', text: 'Stored' }),
+  );
 });
 
 it('reports every row as unchanged on a second restore', () => {

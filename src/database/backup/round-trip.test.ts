@@ -15,7 +15,7 @@ import { ALL_HOURS, HOURS_OPTIONS } from '../../domain/timing/hour-range';
 import { getAnalysis, saveAnalyses } from '../analyses';
 import type { Database } from '../database';
 import { getEvent, saveEvents } from '../events';
-import { getJournalDraft, saveJournalDrafts } from '../journal-drafts';
+import { listJournalDrafts, saveJournalDrafts } from '../journal-drafts';
 import { getJournalEntry, saveJournalEntries } from '../journal-entries';
 import { getProfile, saveProfile } from '../profile';
 import { getStoredPreferences, updateSettings } from '../settings';
@@ -164,7 +164,9 @@ it('restores any exported content without loss', async () => {
       events: content.events.map(({ id }) => getEvent(copy, id)),
       analyses: content.analyses.map(({ id }) => getAnalysis(copy, id)),
       entries: content.entries.map(({ id }) => getJournalEntry(copy, id)),
-      drafts: content.drafts.map(({ key }) => getJournalDraft(copy, key)),
+      drafts: content.drafts.map(({ key }) =>
+        listJournalDrafts(copy).find((draft) => draft.key === key),
+      ),
     }).toEqual({ ...content, preferences: { ...content.preferences, updatedAt: NOW } });
   });
 

@@ -1,10 +1,6 @@
 import type { Interval } from '../time/instant';
 import { getSignOfHouse } from './placements';
-import type { SadeSatiCycle, SadeSatiPhase } from './sade-sati';
-
-export const SADE_SATI_PHASES: readonly SadeSatiPhase[] = ['rising', 'peak', 'setting'];
-
-const HOUSE_BY_PHASE: Record<SadeSatiPhase, number> = { rising: 12, peak: 1, setting: 2 };
+import { HOUSE_BY_PHASE, type SadeSatiCycle, type SadeSatiPhase } from './sade-sati';
 
 export interface SadeSatiInterval extends Interval {
   /** null in a retrograde gap. */

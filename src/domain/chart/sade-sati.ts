@@ -10,7 +10,9 @@ import {
 import { SATURN_STAYS, TABULATED_INTERVAL } from './saturn-stays';
 import { getHouse } from './zodiac';
 
-export type SadeSatiPhase = 'rising' | 'peak' | 'setting';
+export const SADE_SATI_PHASES = ['rising', 'peak', 'setting'] as const;
+
+export type SadeSatiPhase = (typeof SADE_SATI_PHASES)[number];
 
 export interface SadeSatiStay extends Interval {
   phase: SadeSatiPhase;
@@ -52,14 +54,16 @@ interface InactiveSadeSati {
 export type SadeSatiState = ActiveSadeSati | PausedSadeSati | InactiveSadeSati;
 
 /** Keyed by Saturn's house from the natal Moon. */
-const PHASE_BY_HOUSE: Record<number, SadeSatiPhase> = { 12: 'rising', 1: 'peak', 2: 'setting' };
+export const HOUSE_BY_PHASE: Record<SadeSatiPhase, number> = { rising: 12, peak: 1, setting: 2 };
 
 /** Stays separated by less than this belong to one cycle. */
 const CYCLE_SEPARATION_MS = 2 * 365.25 * MS_PER_DAY;
 
 function listStays(moonSign: number): SadeSatiStay[] {
   return SATURN_STAYS.flatMap(({ sign, start, end }) => {
-    const phase = PHASE_BY_HOUSE[getHouse(sign, moonSign)];
+    const phase = SADE_SATI_PHASES.find(
+      (name) => HOUSE_BY_PHASE[name] === getHouse(sign, moonSign),
+    );
     return phase === undefined ? [] : [{ phase, start, end }];
   });
 }

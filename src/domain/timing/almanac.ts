@@ -1,11 +1,13 @@
 import type { NatalContext } from '../chart/natal-context';
 import type { CivilDate } from '../time/civil-date';
-import { type Instant, type Interval, MS_PER_HOUR } from '../time/instant';
+import { type Instant, type Interval } from '../time/instant';
 import { toInstant } from '../time/time-zone';
 import {
   type Chandrabala,
   computeMoonFactors,
   findChandrashtama,
+  getChandrabala,
+  getTarabala,
   rateMoonFactors,
   type Tarabala,
 } from './moon-factors';
@@ -24,22 +26,26 @@ export interface Almanac extends Record<keyof Panchanga, PanchangaElement[]> {
   chandrashtama: Interval | null;
 }
 
-/** A Moon factor is evaluated this long before its nakshatra or sign ends, clear of the boundary. */
-const SAMPLE_OFFSET_MS = MS_PER_HOUR;
-
 export function computeAlmanac(interval: Interval, natal: NatalContext): Almanac {
+  const { moonNakshatra, moonSign } = natal;
   const elements = listPanchangaElements(interval);
   return {
     ...elements,
     moonElongation: computeMoonElongation(interval.start),
-    tarabala: elements.nakshatra.flatMap(({ end }) => {
-      const { tarabala } = computeMoonFactors(end - SAMPLE_OFFSET_MS, natal);
-      return tarabala ? { ...tarabala, end } : [];
-    }),
-    chandrabala: elements.moonSign.flatMap(({ end }) => {
-      const { chandrabala } = computeMoonFactors(end - SAMPLE_OFFSET_MS, natal);
-      return chandrabala ? { ...chandrabala, end } : [];
-    }),
+    tarabala:
+      moonNakshatra === null
+        ? []
+        : elements.nakshatra.map(({ ordinal, end }) => ({
+            ...getTarabala(ordinal, moonNakshatra),
+            end,
+          })),
+    chandrabala:
+      moonSign === null
+        ? []
+        : elements.moonSign.map(({ ordinal, end }) => ({
+            ...getChandrabala(ordinal, moonSign),
+            end,
+          })),
     chandrashtama: findChandrashtama(interval, natal),
   };
 }

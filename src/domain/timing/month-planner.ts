@@ -1,8 +1,8 @@
 import type { NatalContext } from '../chart/natal-context';
 import { type CivilDate, type CivilMonth, listMonthDates } from '../time/civil-date';
-import { toInstant, toLocalDateTime } from '../time/time-zone';
+import { toLocalDateTime } from '../time/time-zone';
+import { rateDate } from './almanac';
 import { getDateRangeInterval } from './date-range';
-import { computeMoonFactors, rateMoonFactors } from './moon-factors';
 import { listMoonPhases, type MoonPhase } from './moon-phase';
 import type { Signal } from './score';
 
@@ -26,7 +26,7 @@ export function computeMonthDays(
   );
   return dates.map((date) => ({
     date,
-    signal: rateMoonFactors(computeMoonFactors(toInstant(date, '12:00', timeZone), natal)),
+    signal: rateDate(date, timeZone, natal),
     moonPhase: moonPhasesByDate.get(date) ?? null,
   }));
 }

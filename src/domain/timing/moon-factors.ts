@@ -87,12 +87,12 @@ export function findChandrashtama(interval: Interval, { moonSign }: NatalContext
   return { start: getItem(transits, index - 1).end, end: getItem(transits, index).end };
 }
 
-function getTarabala(transitNakshatra: number, natalNakshatra: number): Tarabala {
+export function getTarabala(transitNakshatra: number, natalNakshatra: number): Tarabala {
   const tara = ((transitNakshatra - natalNakshatra + 27) % 9) + 1;
   return { tara, quality: getQuality(TARA_QUALITIES, tara) };
 }
 
-function getChandrabala(transitSign: number, natalSign: number): Chandrabala {
+export function getChandrabala(transitSign: number, natalSign: number): Chandrabala {
   const house = getHouse(transitSign, natalSign);
   return { house, quality: getQuality(HOUSE_QUALITIES, house) };
 }

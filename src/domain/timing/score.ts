@@ -48,6 +48,11 @@ export function scoreSegment(
   return { ...segment, score, signal: getSignal(score), factors };
 }
 
+/** Returns whether segment is rated care or lies in an inauspicious period. */
+export function hasCaution({ inauspiciousPeriod, signal }: ScoredSegment): boolean {
+  return inauspiciousPeriod !== null || signal === 'care';
+}
+
 function listFactors(
   { start, horaLord, dayLord, choghadiya }: Segment,
   natal: NatalContext,

@@ -151,9 +151,7 @@ describe('edit and delete', () => {
     await pressButton(user, 'Delete this question');
     await pressButton(user, 'Delete');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be deleted. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t delete. Try again.' }]);
     expect(listAnalyses(database, 10)).toHaveLength(1);
   });
 });

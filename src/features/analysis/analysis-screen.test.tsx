@@ -106,9 +106,7 @@ describe('search', () => {
 
     await submitQuestion(user, 'Plan a trip');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be saved. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t save. Try again.' }]);
     expect(getQuestionInput()).toHaveDisplayValue('Plan a trip');
     expect(listAnalyses(database, 10)).toEqual([]);
   });

@@ -1,8 +1,12 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import type { SadeSatiCycle, SadeSatiPhase } from '../../domain/chart/sade-sati';
-import { listCycleIntervals, SADE_SATI_PHASES } from '../../domain/chart/sade-sati-intervals';
+import {
+  SADE_SATI_PHASES,
+  type SadeSatiCycle,
+  type SadeSatiPhase,
+} from '../../domain/chart/sade-sati';
+import { listCycleIntervals } from '../../domain/chart/sade-sati-intervals';
 import { computeElapsedPercent, type Instant } from '../../domain/time/instant';
 import { t } from '../../i18n/i18n';
 import { Column, Row } from '../../ui/layout';

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { GlossaryLinks } from '../../components/glossary-term';
 import { GuidanceNote } from '../../components/guidance-note';
-import { getPhaseSign, SADE_SATI_PHASES } from '../../domain/chart/sade-sati-intervals';
+import { SADE_SATI_PHASES } from '../../domain/chart/sade-sati';
+import { getPhaseSign } from '../../domain/chart/sade-sati-intervals';
 import { t } from '../../i18n/i18n';
 import { getSignName } from '../../i18n/names';
 import { moonSignAtom } from '../../state/moon-sign';
@@ -79,6 +80,6 @@ function PhaseDescriptions({ moonSign }: { moonSign: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.md, padding: SPACING.xl },
+  introduction: { gap: SPACING.md },
   phase: { padding: SPACING.lg },
 });

@@ -13,11 +13,11 @@ import { t } from '../../i18n/i18n';
 import { getElementName, getPhaseName } from '../../i18n/panchanga-names';
 import { useTimeFormatter } from '../../state/time-formatter';
 import { Divider } from '../../ui/card';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 
 const MOON_WIDTH_RATIO = 0.22;
 const SUN_EVENTS = [
@@ -39,7 +39,7 @@ export function MoonPanel({ date, day, almanac, latitude }: MoonPanelProps): Rea
   const tithi = getItem(almanac.tithi, 0).ordinal;
   const percent = Math.round(100 * computeIlluminatedFraction(almanac.moonElongation));
   return (
-    <GradientPanel planet="moon" style={styles.panel}>
+    <GradientCard planet="moon" style={styles.panel}>
       <Row gap="md">
         <Column isFlexible gap="xs">
           <Text variant="overline" color="textSecondary">
@@ -65,10 +65,10 @@ export function MoonPanel({ date, day, almanac, latitude }: MoonPanelProps): Rea
           </Row>
         </>
       )}
-    </GradientPanel>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  panel: { gap: SPACING.md, padding: SPACING.lg },
 });

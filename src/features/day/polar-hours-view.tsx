@@ -7,7 +7,7 @@ import { SCREEN_CONTENT_STYLE } from '../../ui/screen';
 
 export function PolarHoursView({ city }: { city: City }): ReactElement {
   return (
-    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
       <PolarNotice city={city} />
     </ScrollView>
   );

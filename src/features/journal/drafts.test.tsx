@@ -66,9 +66,7 @@ describe('writing a draft', () => {
     await user.paste(getEntryInput(), 'Half a thought');
     await advanceTime(1000);
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'Your draft could not be kept. Save before you leave.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t keep your draft' }]);
   });
 });
 

@@ -6,19 +6,16 @@ import type { JournalEntry } from '../../database/journal-entries';
 import { getMonth } from '../../domain/time/civil-date';
 import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { Button } from '../../ui/button';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/floating-button';
 import { Column } from '../../ui/layout';
 import { SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { EntryCard } from './entry-card';
 import { EntryFilters, NoMatchNotice } from './entry-filters';
 import { getEntryDate } from './entry-timestamp';
 import { RecoveredDrafts } from './recovered-drafts';
 import { EMPTY_FILTER, useEntrySearch } from './use-entry-search';
-
-/** Lets the last entry scroll clear of the floating button, also at the largest text size. */
-const BOTTOM_PADDING = 96;
 
 export function EntryList({ onWrite }: { onWrite(): void }): ReactElement {
   const { filter, appliedFilter, entries, updateFilter, loadNextPage } = useEntrySearch();
@@ -68,25 +65,14 @@ export function EntryList({ onWrite }: { onWrite(): void }): ReactElement {
         }
         ListEmptyComponent={<NoMatchNotice filter={appliedFilter} onChange={updateFilter} />}
       />
-      <Button
-        icon={Feather}
-        label={t('journal.write')}
-        onPress={startWriting}
-        style={styles.writeButton}
-      />
+      <FloatingButton icon={Feather} label={t('journal.write')} onPress={startWriting} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // Rows carry their own spacing, because FlatList leaves gap out of the size of unmounted rows.
-  content: { gap: 0, paddingTop: 0, paddingBottom: BOTTOM_PADDING },
+  content: { gap: 0, paddingTop: 0, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   row: { paddingTop: SPACING.md },
   laterMonth: { marginTop: SPACING.sm },
-  writeButton: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
-    bottom: SPACING.lg,
-    boxShadow: '0 6px 16px #00000040',
-  },
 });

@@ -97,9 +97,7 @@ describe('a new entry', () => {
 
     await pressButton(user, 'Save');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be saved. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t save. Try again.' }]);
     expect(getEntryInput()).toHaveDisplayValue('Do not lose this.');
     expect(listAllJournalEntries(database)).toEqual([]);
   });
@@ -194,9 +192,7 @@ describe('a saved entry', () => {
     await pressButton(user, 'Delete entry');
     await pressButton(user, 'Delete');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be deleted. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t delete. Try again.' }]);
     expect(getEntryInput()).toHaveDisplayValue('First wording.');
   });
 });

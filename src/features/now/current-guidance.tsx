@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { FactorSheet } from '../../components/factor-sheet';
+import { getSegmentHeadline } from '../../components/segment-headline';
 import { SignalBadge } from '../../components/signal-badge';
 import { SuggestedActions } from '../../components/suggested-actions';
 import { t } from '../../i18n/i18n';
@@ -15,9 +16,6 @@ import { outlookAtom } from './outlook';
 export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming }): ReactElement {
   const outlook = useAtomValue(outlookAtom);
   const sheet = useDisclosure();
-  const headline = segment.inauspiciousPeriod
-    ? t('now.inauspiciousHeadline')
-    : t(`now.headlines.${segment.horaLord}.${segment.signal}`);
 
   return (
     <Column gap="md">
@@ -27,7 +25,7 @@ export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming
           <TextButton hasChevron label={t('now.why')} onPress={sheet.open} />
         </Row>
         <Column gap="xs">
-          <Text variant="heading">{headline}</Text>
+          <Text variant="heading">{getSegmentHeadline(segment)}</Text>
           <Text color="textSecondary">{outlook}</Text>
         </Column>
       </Column>

@@ -107,6 +107,12 @@ describe('polar day', () => {
     ).toBeOnTheScreen();
   });
 
+  it('gives the time of the first sunrise after the polar night', async () => {
+    await renderApp({ ...POLAR_DAY, now: '2027-01-15T09:00:00+01:00' });
+
+    expect(screen.getByText('Planetary hours resume at 11:34 am')).toBeOnTheScreen();
+  });
+
   it('shows the clock after the city is changed', async () => {
     const { user } = await renderApp(POLAR_DAY);
 

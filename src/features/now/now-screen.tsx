@@ -12,7 +12,7 @@ import { TabHeader } from '../../components/tab-header';
 import type { Planet } from '../../domain/astronomy/planet';
 import { t } from '../../i18n/i18n';
 import { currentCityAtom } from '../../state/location';
-import { currentTimingAtom } from '../../state/timing';
+import { currentTimingAtom, upcomingSunriseAtom } from '../../state/timing';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { PLANET_GRADIENTS } from '../../ui/theme';
 import { CurrentAlmanac } from './current-almanac';
@@ -27,27 +27,23 @@ import { NowActions } from './now-actions';
 export function NowScreen(): ReactElement {
   const city = useAtomValue(currentCityAtom);
   const timing = useAtomValue(currentTimingAtom);
+  const upcomingSunrise = useAtomValue(upcomingSunriseAtom);
 
   if (!city || !timing) {
     return (
       <Screen safeEdges={['top']} header={<TabHeader title={t('navigation.tabs.Now')} />}>
-        {city ? (
-          <>
-            <PolarNotice city={city} />
-            <NextEvent />
-            <CurrentAlmanac city={city} />
-            <GuidanceNote />
-          </>
-        ) : (
-          <CityPrompt />
-        )}
+        {city ? <PolarNotice city={city} resumeInstant={upcomingSunrise} /> : <CityPrompt />}
+        <NowActions />
+        <NextEvent />
+        {city && <CurrentAlmanac city={city} />}
+        <GuidanceNote />
       </Screen>
     );
   }
   return (
     <Screen safeEdges={[]} isScrollable={false}>
       <StatusBarBackground planet={timing.hora.lord} />
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <HoraClock city={city} timing={timing} />
         <View style={SCREEN_CONTENT_STYLE}>
           <CurrentGuidance timing={timing} />

@@ -9,17 +9,17 @@ import { t } from '../../i18n/i18n';
 import { getHoraName } from '../../i18n/names';
 import { useTimeFormatter } from '../../state/time-formatter';
 import { Divider } from '../../ui/card';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 
 export function EventHeader({ event }: { event: PlannedEvent }): ReactElement {
   const { formatDate, formatTimeRange } = useTimeFormatter();
   const { start, rating } = event;
   return (
-    <GradientPanel planet={rating?.horaLord ?? 'moon'} style={styles.panel}>
+    <GradientCard planet={rating?.horaLord ?? 'moon'} style={styles.panel}>
       <Row gap="lg">
         <Column isFlexible gap="xs">
           <Text variant="overline" color="accent">
@@ -49,10 +49,10 @@ export function EventHeader({ event }: { event: PlannedEvent }): ReactElement {
           </Row>
         </>
       )}
-    </GradientPanel>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADIUS.card },
+  panel: { gap: SPACING.md },
 });

@@ -6,10 +6,11 @@ import { EventCard } from '../../components/event-card';
 import { NotificationBanner } from '../../components/notification-banner';
 import type { PlannedEvent } from '../../database/events';
 import { timeFormatterAtom } from '../../state/time-formatter';
+import { FLOATING_BUTTON_CLEARANCE } from '../../ui/floating-button';
 import { Column } from '../../ui/layout';
 import { SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { AddEventButton } from './add-event-button';
 import { EmptyPlan } from './empty-plan';
 import { type EventFilter, listedEventsAtom, loadNextPageAtom } from './event-list-state';
@@ -32,7 +33,7 @@ const rowsAtom = atom((get): EventRow[] => {
 
 function renderRow({ item: { event, monthHeading } }: { item: EventRow }): ReactElement {
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.row}>
       {monthHeading !== undefined && (
         <Text role="heading" variant="subheading">
           {monthHeading}
@@ -65,18 +66,14 @@ export function EventList({ filter }: { filter: EventFilter }): ReactElement {
           hasRows && styles.buttonClearance,
         ]}
       />
-      {hasRows && <AddEventButton style={styles.floatingButton} />}
+      {hasRows && <AddEventButton isFloating />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: SPACING.xs },
-  buttonClearance: { paddingBottom: 96 },
-  floatingButton: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
-    bottom: SPACING.lg,
-    boxShadow: '0 6px 18px #00000040',
-  },
+  // Rows carry their own spacing, because FlatList leaves gap out of the size of unmounted rows.
+  content: { gap: 0, paddingTop: SPACING.xs },
+  row: { paddingTop: SPACING.md },
+  buttonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -1,11 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { FactorList } from '../../components/factor-list';
+import { InauspiciousBanner } from '../../components/inauspicious-banner';
 import type { MoonFactors } from '../../domain/timing/moon-factors';
 import type { ScoredSegment } from '../../domain/timing/score';
 import { t } from '../../i18n/i18n';
-import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -20,13 +19,7 @@ export function RatingFactors({ rating, moonFactors }: RatingFactorsProps): Reac
     <Section title={t('factors.sheetTitle')}>
       <Card>
         {rating.inauspiciousPeriod ? (
-          <Banner
-            tone="care"
-            icon={CircleAlert}
-            message={t('factors.inauspiciousMessage', {
-              period: t(`astrology.inauspiciousPeriods.${rating.inauspiciousPeriod}`),
-            })}
-          />
+          <InauspiciousBanner period={rating.inauspiciousPeriod} />
         ) : (
           <Text>{t(`horas.${rating.horaLord}.summary`)}</Text>
         )}

@@ -71,9 +71,7 @@ describe('birth details form', () => {
 
     await pressButton(user, 'Save and continue');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be saved. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t save. Try again.' }]);
     expect(screen.getByText('Pune, Maharashtra, India')).toBeOnTheScreen();
   });
 

@@ -58,7 +58,7 @@ it('shows a toast when sharing fails', async () => {
 
   await pressButton(user, 'Save a copy of my data');
 
-  expect(toasts).toEqual([{ kind: 'error', title: 'The copy could not be shared.' }]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t share the copy' }]);
 });
 
 it('does not archive the file when the user cancels', async () => {
@@ -86,5 +86,5 @@ it('shows a toast when archiving fails', async () => {
 
   await pressButton(user, 'Start again');
 
-  expect(toasts).toEqual([{ kind: 'error', title: 'Your data could not be set aside.' }]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t set data aside' }]);
 });

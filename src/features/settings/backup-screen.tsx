@@ -7,10 +7,10 @@ import { useExportBackup } from '../../components/use-export-backup';
 import { t } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { PageHeader } from '../../ui/page-header';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { PageHeader } from './page-header';
 
 export function BackupScreen(): ReactElement {
   const exportBackup = useExportBackup();

@@ -52,5 +52,5 @@ it('shows a toast when sharing fails', async () => {
 
   await pressButton(user, 'Export');
 
-  expect(toasts).toEqual([{ kind: 'error', title: 'The backup could not be exported.' }]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t export the backup' }]);
 });

@@ -5,17 +5,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { CityPicker } from '../../components/city-picker';
+import { useCitySubmit } from '../../components/location-choices';
 import { LocationFailureBanner } from '../../components/location-failure-banner';
 import { useSubmit } from '../../components/use-submit';
-import type { City } from '../../domain/location';
 import { formatCity } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { enableDeviceLocationAtom, locationStatusAtom } from '../../state/device-location';
-import {
-  currentCityAtom,
-  isUsingDeviceLocationAtom,
-  selectManualCityAtom,
-} from '../../state/location';
+import { currentCityAtom, isUsingDeviceLocationAtom } from '../../state/location';
 import { updateSettingsAtom } from '../../state/settings';
 import { ListCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -40,12 +36,8 @@ export function LocationSettings(): ReactElement {
 
 function CurrentCityRow(): ReactElement {
   const city = useAtomValue(currentCityAtom);
-  const selectManualCity = useSetAtom(selectManualCityAtom);
   const picker = useDisclosure();
-  const submitCity = useSubmit((selectedCity: City) => {
-    selectManualCity(selectedCity);
-    picker.close();
-  });
+  const submitCity = useCitySubmit(picker.close);
   const title = t('location.picker.currentCityTitle');
 
   return (

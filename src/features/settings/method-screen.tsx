@@ -6,12 +6,12 @@ import { GlossaryLinks, type Term } from '../../components/glossary-term';
 import { GuidanceNote } from '../../components/guidance-note';
 import { t } from '../../i18n/i18n';
 import { ListCard } from '../../ui/card';
+import { PageHeader } from '../../ui/page-header';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { BirthInputs, CurrentInputs } from './calculation-inputs';
 import { ConventionNote } from './convention-note';
-import { PageHeader } from './page-header';
 import { CategoryTable, RelationTable } from './planet-tables';
 import { PointsTable, RatingTable } from './score-tables';
 

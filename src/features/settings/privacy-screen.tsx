@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
+import { PageHeader } from '../../ui/page-header';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { NoteRow } from './note-row';
-import { PageHeader } from './page-header';
 
 const NOTES = t('privacy.notes', { returnObjects: true });
 const CREDITS = t('privacy.credits', { returnObjects: true });

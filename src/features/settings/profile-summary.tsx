@@ -9,13 +9,13 @@ import { t } from '../../i18n/i18n';
 import { profileAtom } from '../../state/profile';
 import { useTimeFormatter } from '../../state/time-formatter';
 import { Divider } from '../../ui/card';
+import { GradientCard } from '../../ui/gradient-card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { GradientCard } from './gradient-card';
 
 export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
   const { name, birth } = useAtomValue(profileAtom);

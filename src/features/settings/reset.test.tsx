@@ -94,9 +94,7 @@ it('shows a toast and deletes nothing when the write fails', async () => {
 
   await resetAllData(user);
 
-  expect(toasts).toEqual([
-    { kind: 'error', title: 'That could not be deleted. Please try again.' },
-  ]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t delete. Try again.' }]);
   expect(getProfile(database)?.name).toBe('Asha');
   expect(services.deleteCachedFiles).not.toHaveBeenCalled();
 });
@@ -110,7 +108,5 @@ it('reports files that could not be deleted', async () => {
 
   await resetAllData(user);
 
-  expect(toasts).toEqual([
-    { kind: 'error', title: 'Data deleted, but some files or reminders remain.' },
-  ]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Deleted, but traces remain' }]);
 });

@@ -57,7 +57,7 @@ it('shows a toast when the picker rejects', async () => {
 
   await pressButton(user, 'Choose a backup file');
 
-  expect(toasts).toEqual([{ kind: 'error', title: 'That file could not be opened.' }]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t open that file' }]);
 });
 
 it('shows no message when the user cancels the picker', async () => {

@@ -51,7 +51,7 @@ it('reports the added and updated rows', async () => {
 
   await pressButton(user, 'Restore');
 
-  expect(toasts).toEqual([{ kind: 'success', title: 'Restored · 2 added · 1 updated' }]);
+  expect(toasts).toEqual([{ kind: 'success', title: 'Restored 3 items' }]);
 });
 
 it('restores once on a double tap', async () => {
@@ -63,7 +63,7 @@ it('restores once on a double tap', async () => {
     fireEvent.press(button);
   });
 
-  expect(toasts).toEqual([{ kind: 'success', title: 'Restored · 1 added' }]);
+  expect(toasts).toEqual([{ kind: 'success', title: 'Restored 1 item' }]);
 });
 
 it('keeps different birth details by default', async () => {
@@ -138,7 +138,7 @@ it('shows a toast and keeps the sheet open when the write fails', async () => {
 
   await pressButton(user, 'Restore');
 
-  expect(toasts).toEqual([{ kind: 'error', title: 'Restore failed. Nothing was changed.' }]);
+  expect(toasts).toEqual([{ kind: 'error', title: 'Failed. Nothing changed.' }]);
   expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
 

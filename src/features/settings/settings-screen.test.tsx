@@ -7,7 +7,7 @@ import { pressButton } from '../../../test/support/press-button';
 import { renderSettings } from '../../../test/support/settings-steps';
 import { DEFAULT_SETTINGS, getSettings } from '../../database/settings';
 
-const SAVE_FAILED_TOAST = { kind: 'error', title: 'That could not be saved. Please try again.' };
+const SAVE_FAILED_TOAST = { kind: 'error', title: 'Couldn’t save. Try again.' };
 const LOCATED_IN_LONDON = { usesDeviceLocation: true, deviceCity: LONDON };
 
 function getLocationSwitch() {

@@ -105,9 +105,7 @@ describe('sharing', () => {
 
       await pressButton(user, 'Share image');
 
-      expect(toasts).toEqual([
-        { kind: 'error', title: 'The card could not be shared. Please try again.' },
-      ]);
+      expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t share. Try again.' }]);
       expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
     },
   );

@@ -8,12 +8,12 @@ import { t } from '../../i18n/i18n';
 import { getPlanetName } from '../../i18n/names';
 import { Banner } from '../../ui/banner';
 import { Divider } from '../../ui/card';
-import { GradientPanel } from '../../ui/gradient-panel';
+import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
 import { PlanetOrb } from '../../ui/planet-orb';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { formatYears, type ReportProps } from './report-text';
 
 function formatPeriodDates(period: DashaPeriod, { report, formatter }: ReportProps): string {
@@ -35,7 +35,7 @@ export function DashaPanel(props: ReportProps): ReactElement {
   const planets = joinAlternatives(alternativeMahadashaLords.map(getPlanetName));
   return (
     <>
-      <GradientPanel planet={mahadasha.lord} style={styles.panel}>
+      <GradientCard planet={mahadasha.lord} style={styles.panel}>
         <Text variant="overline">{t('chapters.current.mahadasha')}</Text>
         <Row gap="lg" style={styles.summary}>
           <Column isFlexible>
@@ -57,7 +57,7 @@ export function DashaPanel(props: ReportProps): ReactElement {
           </Text>
           <PeriodProgress {...props} level="antardasha" />
         </Column>
-      </GradientPanel>
+      </GradientCard>
       {isApproximate && (
         <Banner
           title={t('validator.dasha.approximateTitle')}
@@ -97,6 +97,6 @@ function PeriodProgress({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  panel: { gap: SPACING.md, padding: SPACING.lg },
   summary: { marginTop: -SPACING.sm, paddingRight: SPACING.sm },
 });

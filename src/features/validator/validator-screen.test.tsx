@@ -185,9 +185,7 @@ describe('saving as a journal entry', () => {
 
     await pressButton(user, 'Save as journal entry');
 
-    expect(toasts).toEqual([
-      { kind: 'error', title: 'That could not be saved. Please try again.' },
-    ]);
+    expect(toasts).toEqual([{ kind: 'error', title: 'Couldn’t save. Try again.' }]);
     expect(screen.getByRole('button', { name: 'Save as journal entry' })).toBeOnTheScreen();
     expect(listAllJournalEntries(database)).toEqual([]);
   });

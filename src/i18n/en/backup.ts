@@ -10,18 +10,18 @@ export const backup = {
     warningMessage:
       'It holds your birth details and journal in readable form, with no password. Keep it somewhere private.',
     confirm: 'Export',
-    failed: 'The backup could not be exported.',
+    failed: 'Couldn’t export the backup',
   },
   restore: {
     title: 'Restore',
     message:
       'A backup is added to what is already here. Where both have the same entry, the newer edit stays.',
     button: 'Choose a backup file',
-    pickerFailed: 'That file could not be opened.',
-    failed: 'Restore failed. Nothing was changed.',
-    succeeded: 'Restored',
-    added: '{{count}} added',
-    updated: '{{count}} updated',
+    pickerFailed: 'Couldn’t open that file',
+    failed: 'Failed. Nothing changed.',
+    succeeded_zero: 'Restored',
+    succeeded_one: 'Restored {{count}} item',
+    succeeded_other: 'Restored {{count}} items',
   },
   summary: {
     title: 'In this backup',

@@ -21,10 +21,10 @@ export const common = {
   hours: '{{count}} hr',
   minutes: '{{count}} min',
   guidanceNote: 'Reflective guidance, not a prediction.',
-  saveFailed: 'That could not be saved. Please try again.',
-  deleteFailed: 'That could not be deleted. Please try again.',
+  saveFailed: 'Couldn’t save. Try again.',
+  deleteFailed: 'Couldn’t delete. Try again.',
   openSystemSettings: 'Open phone settings',
-  openSystemSettingsFailed: 'Phone settings could not be opened.',
+  openSystemSettingsFailed: 'Couldn’t open settings',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -9,5 +9,5 @@ export const device = {
       description: 'Horas, Rahu Kaal, your morning summary and new chapters.',
     },
   },
-  pickerFailed: 'That didn’t open. Please try again.',
+  pickerFailed: 'Couldn’t open. Try again.',
 } as const;

@@ -60,6 +60,6 @@ export const journal = {
     discardTitle: 'Discard this draft?',
     discardMessage: 'Its unsaved words will be lost. Saved entries are not affected.',
     recovered: 'Your unsaved words were kept.',
-    writeFailed: 'Your draft could not be kept. Save before you leave.',
+    writeFailed: 'Couldn’t keep your draft',
   },
 } as const;

@@ -22,6 +22,10 @@ export const location = {
       'The hours are counted between sunrise and sunset, and {{city}} is missing one of them on this date. Your chart, chapters, plans and journal still work.',
     changeCity: 'Change city',
   },
+  polarEnd: {
+    title: 'Planetary hours resume at {{time}}',
+    message: 'From today, the Sun both rises and sets in {{city}} again.',
+  },
   picker: {
     currentCityTitle: 'Current city',
     placeholder: 'Search for a town or city',

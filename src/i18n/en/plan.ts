@@ -71,7 +71,7 @@ export const plan = {
     localTime: '{{time}} on {{date}} there',
     unratedMessage: '{{city}} has no sunrise or no sunset on this date, so there is no rating.',
     addToCalendar: 'Add to calendar',
-    calendarFailed: 'Your calendar could not be opened.',
+    calendarFailed: 'Couldn’t open the calendar',
     calendarDeniedTitle: 'Calendar access is off',
     calendarDeniedMessage:
       'This phone needs it to add an event. The app never reads your calendar.',

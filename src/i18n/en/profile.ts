@@ -6,7 +6,7 @@ export const profile = {
       'See which hours suit a conversation, a decision or a rest, worked out from the sky above you and the sky you were born under.',
     start: 'Enter birth details',
     restore: 'Restore a backup',
-    privacy: 'No account. Everything stays on this phone.',
+    privacy: 'No account. The app sends nothing anywhere.',
   },
   title: 'When and where were you born?',
   name: 'Name',

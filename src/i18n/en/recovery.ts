@@ -5,14 +5,14 @@ export const recovery = {
   },
   share: {
     button: 'Save a copy of my data',
-    failed: 'The copy could not be shared.',
+    failed: 'Couldn’t share the copy',
   },
   archive: {
     button: 'Start again',
     title: 'Start again with an empty app?',
     message:
       'Your current data will be set aside on this phone, and the app will no longer open or share it, so save a copy first. You can then enter your birth details or restore a backup.',
-    failed: 'Your data could not be set aside.',
+    failed: 'Couldn’t set data aside',
   },
   unexpected: {
     title: 'Something went wrong',

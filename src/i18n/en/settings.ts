@@ -45,6 +45,6 @@ export const settings = {
       'Your birth details, journal, events, analyses and settings will be deleted from this phone, and all reminders cancelled. Only a backup kept elsewhere can bring them back.',
     confirm: 'Delete everything',
     succeeded: 'All data deleted',
-    cleanupFailed: 'Data deleted, but some files or reminders remain.',
+    cleanupFailed: 'Deleted, but traces remain',
   },
 } as const;

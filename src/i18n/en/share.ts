@@ -7,7 +7,7 @@ export const share = {
   privacyNote: 'Cards never show your birth details or your location.',
   submit: 'Share image',
   rendering: 'Preparing your image…',
-  failed: 'The card could not be shared. Please try again.',
+  failed: 'Couldn’t share. Try again.',
   archetypes,
   horaKeywords: {
     sun: ['Purpose', 'Clarity', 'Presence'],

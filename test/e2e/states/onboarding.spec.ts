@@ -40,7 +40,7 @@ test('a failed write of the birth details', async ({ page }) => {
   await openPreview(page, { fail: 'writes' });
   await enterBirthDetails(page, { date: '1950-03-01', city: 'Mumbai' });
   await pressButton(page, 'Save and continue');
-  await page.getByText('That could not be saved').waitFor();
+  await page.getByText('Couldn’t save').waitFor();
   await checkState(page, 'onboarding-write-failed');
 });
 

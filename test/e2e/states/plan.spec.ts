@@ -13,7 +13,7 @@ test('an empty Plan and the event form', async ({ page }) => {
   await pickTime(page, 'Time', '16:15');
   await checkState(page, 'plan-form');
   await pressButton(page, 'Save event');
-  await expect(page.getByText('That could not be saved.')).toBeVisible();
+  await expect(page.getByText('Couldn’t save.')).toBeVisible();
   await checkState(page, 'plan-form-write-failed');
 });
 

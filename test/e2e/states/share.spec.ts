@@ -47,7 +47,7 @@ test('sharing failed', async ({ page }) => {
   await openPreview(page, { sample: 'profile', fail: 'share' });
   await pressButton(page, 'Share');
   await pressButton(page, 'Share image');
-  await expect(page.getByText('The card could not be shared.')).toBeVisible();
+  await expect(page.getByText('Couldn’t share.')).toBeVisible();
   await checkState(page, 'share-failed');
 });
 

@@ -37,6 +37,7 @@ async function checkAccessibility(page: Page, stateName: string) {
   );
   expect.soft(darkViolations, `axe violations in ${stateName} (dark)`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
+  await waitUntilStable(page);
 }
 
 /**

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import type { Planet } from '../../domain/astronomy/planet';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import type { Planet } from '../domain/astronomy/planet';
 import { GradientCard } from './gradient-card';
+import { Icon } from './icon';
+import { Text } from './text';
 
 interface PageHeaderProps {
   planet: Planet;
