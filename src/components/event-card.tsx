@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PlannedEvent } from '../database/events';
 import { toLocalDateTime } from '../domain/time/time-zone';
-import { getEventInterval } from '../domain/timing/event-times';
+import { getEventInterval, getReminderStatus } from '../domain/timing/event-times';
 import { formatCivilDate, formatDuration, formatRelativeDate, joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import { getHoraName } from '../i18n/names';
@@ -24,6 +24,16 @@ import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { SignalBadge } from './signal-badge';
 
+/** Describes the reminder as it stood when event was saved. Returns null without one. */
+function describeReminder(event: PlannedEvent): string | null {
+  if (event.reminderLeadMinutes === null) {
+    return null;
+  }
+  return getReminderStatus(event, event.updatedAt) === 'passed'
+    ? t('plan.reminderPassed')
+    : t('plan.reminderLead', { lead: formatDuration(event.reminderLeadMinutes) });
+}
+
 /** An event's date, title and rating, in the current time zone. It opens the event. */
 export const EventCard = memo(function EventCard({ event }: { event: PlannedEvent }): ReactElement {
   const { title, start, rating } = event;
@@ -33,13 +43,13 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
   const today = useAtomValue(todayAtom);
   const { date } = toLocalDateTime(start, useAtomValue(timeZoneAtom));
   const hasEnded = getEventInterval(event).end <= useAtomValue(eventCutoffAtom);
-  const reminderLeadMinutes = hasEnded ? null : event.reminderLeadMinutes;
+  const reminderStatus = hasEnded ? 'none' : getReminderStatus(event, event.updatedAt);
   const labelParts = [
     title,
     formatRelativeDate(date, today, 'long'),
     formatTime(start),
     rating ? describeRating(rating) : t('plan.unrated'),
-    reminderLeadMinutes && t('plan.reminderLead', { lead: formatDuration(reminderLeadMinutes) }),
+    !hasEnded && describeReminder(event),
   ];
 
   return (
@@ -73,8 +83,13 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
             ) : (
               <Badge tone="neutral" label={t('plan.unrated')} />
             )}
-            {reminderLeadMinutes !== null && <Icon source={Bell} size={15} color="textSecondary" />}
+            {reminderStatus === 'pending' && <Icon source={Bell} size={15} color="textSecondary" />}
           </Row>
+          {reminderStatus === 'passed' && (
+            <Text variant="caption" color="care">
+              {t('plan.reminderPassed')}
+            </Text>
+          )}
         </Column>
       </Card>
     </Touchable>

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../../test/support/builders';
+import { enterEventTitle, openNewEventForm } from '../../test/support/event-steps';
+import { pressBackButton } from '../../test/support/press-back-button';
+import { pressButton } from '../../test/support/press-button';
 import { renderApp } from '../../test/support/render-app';
 
 const EVENT = buildEvent();
@@ -42,5 +45,41 @@ describe('tapping a notification', () => {
     await notificationScheduler.tapNotification({ target: { screen: target } });
 
     expect(screen.getByRole('button', { name })).toBeSelected();
+  });
+});
+
+describe('tapping a notification while a form has unsaved input', () => {
+  async function renderUnsavedForm() {
+    const app = await renderApp({ events: [EVENT] });
+    await openNewEventForm(app.user);
+    await enterEventTitle(app.user, 'Sign the lease');
+    return app;
+  }
+
+  it('keeps the input beneath the event of a reminder', async () => {
+    const { notificationScheduler } = await renderUnsavedForm();
+
+    await notificationScheduler.tapNotification({ target: EVENT_TARGET });
+    await pressBackButton();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sign the lease');
+  });
+
+  it('keeps the input when the discard for an alert is cancelled', async () => {
+    const { user, notificationScheduler } = await renderUnsavedForm();
+
+    await notificationScheduler.tapNotification({ target: { screen: 'chapters' } });
+    await pressButton(user, 'Keep editing');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sign the lease');
+  });
+
+  it('opens the tab of an alert when the discard is confirmed', async () => {
+    const { user, notificationScheduler } = await renderUnsavedForm();
+
+    await notificationScheduler.tapNotification({ target: { screen: 'chapters' } });
+    await pressButton(user, 'Discard');
+
+    expect(screen.getByRole('button', { name: 'Chapters' })).toBeSelected();
   });
 });

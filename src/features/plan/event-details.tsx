@@ -50,11 +50,15 @@ function ReminderRow({
     return <ListRow leading={icon} title={t('plan.event.noReminder')} />;
   }
   const time = formatRelativeTime(getReminderInstant(start, reminderLeadMinutes), today);
+  const passedText =
+    getReminderStatus(event, event.updatedAt) === 'pending'
+      ? t('plan.event.reminderWasDue', { time })
+      : t('plan.reminderPassed');
   return (
     <ListRow
       leading={icon}
       title={t('plan.reminderLead', { lead: formatDuration(reminderLeadMinutes) })}
-      subtitle={isPending ? t('plan.event.reminderAt', { time }) : t('plan.reminderPassed')}
+      subtitle={isPending ? t('plan.event.reminderAt', { time }) : passedText}
     />
   );
 }

@@ -7,7 +7,8 @@ import {
   openNewEventForm,
   selectOption,
 } from '../../../test/support/event-steps';
-import { pickTime } from '../../../test/support/pickers';
+import { pickDate, pickTime } from '../../../test/support/pickers';
+import { pressBackButton } from '../../../test/support/press-back-button';
 import { pressButton } from '../../../test/support/press-button';
 import { renderApp, type RenderAppOptions } from '../../../test/support/render-app';
 import { listUpcomingEvents } from '../../database/events';
@@ -61,6 +62,20 @@ describe('saving a new event', () => {
     expect(toasts).toMatchObject([{ kind: 'error' }]);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Interview');
     expect(listUpcomingEvents(database, 0)).toEqual([]);
+  });
+
+  it.each([
+    ['1900-01-01', '00:00'],
+    ['2100-12-31', '23:59'],
+  ] as const)('accepts the boundary start %s %s', async (date, time) => {
+    const { user } = await renderForm();
+    await enterEventTitle(user, 'Interview');
+
+    await pickDate(user, 'Date', date);
+    await pickTime(user, 'Time', time);
+    await pressButton(user, 'Save event');
+
+    expect(screen.getByRole('button', { name: /^Interview,/ })).toBeOnTheScreen();
   });
 
   it('stores no rating on a polar date', async () => {
@@ -146,11 +161,11 @@ describe('the event form', () => {
     expect(screen.getByText('Reminder time already passed')).toBeOnTheScreen();
   });
 
-  it('asks before unsaved input is left', async () => {
-    const { user, notificationScheduler } = await renderForm();
+  it('asks before discarding unsaved input', async () => {
+    const { user } = await renderForm();
     await enterEventTitle(user, 'Interview');
 
-    await notificationScheduler.tapNotification({ target: { screen: 'now' } });
+    await pressBackButton();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });

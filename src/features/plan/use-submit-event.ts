@@ -23,7 +23,7 @@ export function useSubmitEvent(
       showToast({
         kind: 'success',
         title: t(
-          reminderStatus === 'passed' ? 'plan.form.savedWithPassedReminder' : 'plan.form.saved',
+          reminderStatus === 'passed' ? 'plan.form.savedWithoutReminder' : 'plan.form.saved',
         ),
       });
       if (reminderStatus === 'pending') {

@@ -3,7 +3,7 @@ export const alerts = {
   introduction: 'Alerts are worked out on this phone and arrive without a connection.',
   morningSummary: {
     label: 'Morning summary',
-    description: 'The day’s best window, at {{time}}.',
+    description: 'Arrives at {{time}} with the day’s best window.',
   },
   rahuKaal: {
     label: 'Before Rahu Kaal',

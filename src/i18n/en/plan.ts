@@ -40,7 +40,7 @@ export const plan = {
     reminderPassedMessage: 'The event will be saved without a reminder.',
     save: 'Save event',
     saved: 'Event saved',
-    savedWithPassedReminder: 'Saved. Reminder time already passed',
+    savedWithoutReminder: 'Saved without a reminder',
     invalidField: { title: 'Check the title first', duration: 'Check the duration first' },
     errors: {
       titleMissing: 'Give the event a title.',
@@ -68,6 +68,7 @@ export const plan = {
   event: {
     noReminder: 'No reminder',
     reminderAt: 'At {{time}}',
+    reminderWasDue: 'Was due at {{time}}',
     localTime: '{{time}} on {{date}} there',
     unratedMessage: '{{city}} has no sunrise or no sunset on this date, so there is no rating.',
     addToCalendar: 'Add to calendar',
@@ -76,7 +77,7 @@ export const plan = {
     calendarDeniedMessage:
       'This phone needs it to add an event. The app never reads your calendar.',
     deleteTitle: 'Delete this event?',
-    deleteMessage: '“{{title}}” and its reminder will be removed. Journal entries are kept.',
+    deleteMessage: '“{{title}}” will be removed from your plan. Journal entries are kept.',
     missingTitle: 'This event was deleted',
     missingMessage: 'It is no longer in your plan, and it will send no more reminders.',
     openPlan: 'Open Plan',

@@ -11,6 +11,7 @@ import { saveProfileAtom } from '../profile';
 
 describe('reconciling alerts', () => {
   const morningSettings = buildAlertSettings({ morningSummary: true });
+  const chapterSettings = buildAlertSettings({ chapterChanges: true });
 
   it('gives alerts only the slots that reminders leave', async () => {
     const settings = buildAlertSettings({ horaLords: ['sun', 'moon', 'venus'] });
@@ -42,14 +43,18 @@ describe('reconciling alerts', () => {
     expect(getScheduled()[0]?.deliveryInstant).toBe(Date.parse('2027-01-15T07:00Z'));
   });
 
+  it('schedules the next change of Antardasha', async () => {
+    const { getScheduled } = await startReconciler({ settings: chapterSettings });
+
+    expect(getScheduled()[0]?.title).toBe('Your Ketu period has begun');
+  });
+
   it('cancels Antardasha alerts when the birth time becomes unknown', async () => {
-    const app = await startReconciler({ settings: buildAlertSettings({ chapterChanges: true }) });
-    const initialTitle = app.getScheduled()[0]?.title;
+    const app = await startReconciler({ settings: chapterSettings });
 
     app.store.set(saveProfileAtom, { name: null, birth: { ...buildProfile().birth, time: null } });
     await waitForReconciliation();
 
-    expect(initialTitle).toBe('Your Ketu period has begun');
     expect(app.getScheduled()).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
 import { buildEvent } from '../../../test/support/builders';
-import { PUNE } from '../../../test/support/cities';
+import { LONDON } from '../../../test/support/cities';
 import {
   buildAlertSettings,
   buildHourlyEvents,
@@ -9,8 +9,9 @@ import {
 import { deleteAllData } from '../../database/database';
 import { saveEvent } from '../../database/events';
 import { createRange } from '../../domain/array';
-import { MS_PER_SECOND } from '../../domain/time/instant';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../domain/time/instant';
 import { deleteEventAtom, saveEventAtom } from '../events';
+import { selectManualCityAtom } from '../location';
 import { refreshAllTablesAtom } from '../query';
 
 const EVENT = buildEvent({ start: Date.parse('2027-01-15T10:00+05:30'), reminderLeadMinutes: 15 });
@@ -65,6 +66,16 @@ describe('reconciling reminders', () => {
     expect(app.getScheduled()).toHaveLength(1);
   });
 
+  it('cancels a reminder that is still pending a day after it was due', async () => {
+    const app = await startReconciler({ events: [EVENT] });
+    jest.spyOn(app.scheduler, 'listPendingNotifications').mockResolvedValue(app.getScheduled());
+
+    jest.setSystemTime(REMINDER_INSTANT + MS_PER_DAY);
+    await app.returnToForeground();
+
+    expect(app.getScheduled()).toEqual([]);
+  });
+
   it('does not schedule a reminder that could pass during the native call', async () => {
     const app = await startReconciler({ events: [EVENT], now: REMINDER_INSTANT - 500 });
 
@@ -117,12 +128,11 @@ describe('reconciling reminders', () => {
     expect(getScheduled()).toEqual([]);
   });
 
-  it('keeps the instant and rewrites the time after the device changes zone', async () => {
-    const settings = { deviceCity: PUNE, usesDeviceLocation: true };
-    const app = await startReconciler({ events: [EVENT], settings });
+  it('keeps the instant and rewrites the time after a change of time zone', async () => {
+    const app = await startReconciler({ events: [EVENT] });
 
-    app.clock.setTimeZone('Europe/London');
-    await app.returnToForeground();
+    app.store.set(selectManualCityAtom, LONDON);
+    await waitForReconciliation();
 
     expect(app.getScheduled()).toMatchObject([
       { deliveryInstant: REMINDER_INSTANT, body: expect.stringContaining('4:30\u00A0am') },

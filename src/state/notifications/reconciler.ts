@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { MS_PER_SECOND } from '../../domain/time/instant';
-import type { LocalNotification, PermissionStatus, Services, Unsubscribe } from '../../services';
+import type { LocalNotification, PermissionStatus, Unsubscribe } from '../../services';
 import { currentInstantAtom, subscribeToForeground } from '../clock';
 import { type AppStore, servicesAtom } from '../store';
 import { expectedNotificationsAtom, scheduleStartAtom } from './expected-notifications';
@@ -23,33 +23,36 @@ const dueNotificationAtom = atom((get) => {
   return get(reconciledNotificationsAtom).find(({ deliveryInstant }) => deliveryInstant <= now);
 });
 
-async function applySchedule(
-  { clock, notificationScheduler }: Services,
-  expected: LocalNotification[],
-  permission: PermissionStatus,
-): Promise<void> {
+/**
+ * While false, the pending notifications are scheduled again: an Android force stop deletes the
+ * app's alarms, but expo-notifications still lists their requests as pending.
+ */
+const hasScheduledSinceLaunchAtom = atom(false);
+
+const applyScheduleAtom = atom(null, async (get, set, expected: LocalNotification[]) => {
+  const { clock, notificationScheduler } = get(servicesAtom);
   const pending = await notificationScheduler.listPendingNotifications();
   const { obsolete, missing } = diffSchedule(pending, expected, clock.getCurrentInstant());
   for (const { id } of obsolete) {
     await notificationScheduler.cancelNotification(id);
   }
-  if (permission !== 'granted') {
+  if (get(notificationPermissionAtom) !== 'granted') {
     return;
   }
-  for (const notification of missing) {
+  for (const notification of get(hasScheduledSinceLaunchAtom) ? missing : expected) {
     if (notification.deliveryInstant >= clock.getCurrentInstant() + MINIMUM_LEAD_MS) {
       await notificationScheduler.scheduleNotification(notification);
     }
   }
-}
+  set(hasScheduledSinceLaunchAtom, true);
+});
 
 const reconcileAtom = atom(null, async (get, set) => {
   const services = get(servicesAtom);
   try {
-    const permission = await services.notificationScheduler.getPermission();
-    set(notificationPermissionAtom, permission);
+    set(notificationPermissionAtom, await services.notificationScheduler.getPermission());
     const expected = await get(expectedNotificationsAtom);
-    await applySchedule(services, expected, permission);
+    await set(applyScheduleAtom, expected);
     set(reconciledNotificationsAtom, expected);
     set(hasSchedulingFailedAtom, false);
   } catch (error) {

@@ -1,10 +1,17 @@
-import type { Instant } from '../../domain/time/instant';
+import { type Instant, MS_PER_HOUR } from '../../domain/time/instant';
 import type { LocalNotification } from '../../services';
 
 interface ScheduleDiff {
   obsolete: LocalNotification[];
   /** The expected notifications that are not pending, or are pending with other text. */
   missing: LocalNotification[];
+}
+
+/** Android delivers an inexact alarm up to an hour late. */
+const MAXIMUM_DELIVERY_DELAY_MS = MS_PER_HOUR;
+
+function isAwaitingLateDelivery({ deliveryInstant }: LocalNotification, now: Instant): boolean {
+  return deliveryInstant <= now && now <= deliveryInstant + MAXIMUM_DELIVERY_DELAY_MS;
 }
 
 function isSameDelivery(first: LocalNotification, second: LocalNotification): boolean {
@@ -17,7 +24,6 @@ function isSameNotification(first: LocalNotification, second: LocalNotification)
   );
 }
 
-/** A pending notification that is due at now is never obsolete: the system may deliver it late. */
 export function diffSchedule(
   pending: LocalNotification[],
   expected: LocalNotification[],
@@ -26,7 +32,7 @@ export function diffSchedule(
   return {
     obsolete: pending.filter(
       (notification) =>
-        notification.deliveryInstant > now &&
+        !isAwaitingLateDelivery(notification, now) &&
         !expected.some((other) => isSameDelivery(notification, other)),
     ),
     missing: expected.filter(

@@ -27,6 +27,11 @@ test('the event form without suggestions, with errors and a passed reminder', as
   await pressButton(page, 'Save event');
   await page.getByText('Give the event a title.').scrollIntoViewIfNeeded();
   await checkState(page, 'plan-form-errors');
+  await page.getByLabel('Title').fill('Call home');
+  await page.getByLabel('Number of minutes').fill('20');
+  await pressButton(page, 'Save event');
+  await expect(page.getByText('Saved without a reminder')).toBeVisible();
+  await checkState(page, 'plan-reminder-passed');
 });
 
 test('upcoming and past events', async ({ page }) => {
