@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import type { Profile } from '../database/profile';
-import { joinDetails } from '../i18n/format';
+import { formatCoordinates, formatUtcOffset, joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import { useTimeFormatter } from '../state/time-formatter';
 import { ListCard } from '../ui/card';
@@ -60,18 +60,23 @@ interface ProfileOptionProps {
 function ProfileOption({ label, profile, isSelected, onPress }: ProfileOptionProps): ReactElement {
   const timeFormatter = useTimeFormatter();
   const { name, birth } = profile;
-  const details = joinDetails([name, formatBirthDateTime(birth, timeFormatter), birth.city.name]);
+  const timeDetails = joinDetails([
+    name,
+    formatBirthDateTime(birth, timeFormatter),
+    birth.utcOffsetSeconds !== null && formatUtcOffset(birth.utcOffsetSeconds),
+  ]);
+  const cityDetails = joinDetails([birth.city.name, formatCoordinates(birth.city)]);
   return (
     <Touchable
       role="radio"
-      aria-label={`${label}, ${details}`}
+      aria-label={`${label}, ${timeDetails}, ${cityDetails}`}
       aria-checked={isSelected}
       hasHaptic
       onPress={onPress}
     >
       <ListRow
         title={label}
-        subtitle={details}
+        subtitle={`${timeDetails}\n${cityDetails}`}
         leading={
           <Icon
             source={isSelected ? CircleCheck : Circle}

@@ -34,7 +34,7 @@ const TABLES = [
 export async function createDatabase(client: SqliteClient): Promise<Database> {
   // The driver's type asks for the whole class, but it calls only the methods of SqliteClient.
   const database = drizzle(client as SQLiteDatabase, { casing: 'snake_case' });
-  // This pragma returns a row, and expo-sqlite keeps a statement active until all rows are read.
+  // Unlike run(), all() keeps SQLite's error message for a corrupt file.
   database.all(sql`PRAGMA secure_delete = ON`);
   assertIntegrity(database);
   await migrate(database, migrations);

@@ -40,12 +40,20 @@ describe('writes', () => {
   });
 
   it('keeps the tags when the text is edited', () => {
-    const entry = buildJournalEntry();
+    const entry = buildJournalEntry({ updatedAt: 1 });
     insertJournalEntry(database, entry);
 
     updateJournalEntryText(database, entry.id, 'Edited', 7);
 
     expect(getJournalEntry(database, entry.id)).toEqual({ ...entry, text: 'Edited', updatedAt: 7 });
+  });
+
+  it('increases updatedAt on an edit after the clock has moved back', () => {
+    saveEntries({ id: 'entry', updatedAt: 100 });
+
+    updateJournalEntryText(database, 'entry', 'Edited', 7);
+
+    expect(getJournalEntry(database, 'entry')?.updatedAt).toBe(101);
   });
 
   it('deletes only the entry with the given id', () => {

@@ -58,12 +58,17 @@ export function saveJournalEntries(database: Database, entries: JournalEntry[]):
   upsertRows(database, journalEntriesTable, entryColumns.id, rows);
 }
 
+/**
+ * updatedAt increases even when the device clock has moved back, so that the previous text in a
+ * backup never counts as the newer edit.
+ */
 export function updateJournalEntryText(
   database: Database,
   id: string,
   text: string,
-  updatedAt: Instant,
+  now: Instant,
 ): void {
+  const updatedAt = sql`max(${now}, ${entryColumns.updatedAt} + 1)`;
   database
     .update(journalEntriesTable)
     .set({ text, searchText: normalizeJournalText(text), updatedAt })

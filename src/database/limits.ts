@@ -1,4 +1,3 @@
-/** Field limits that the forms and the backup schema share. */
 export const MAXIMUM_NAME_LENGTH = 60;
 export const MAXIMUM_TITLE_LENGTH = 80;
 export const MAXIMUM_QUESTION_LENGTH = 280;

@@ -8,10 +8,6 @@ import type { JournalDraft } from '../journal-drafts';
 import type { JournalEntry } from '../journal-entries';
 import {
   MAXIMUM_DURATION_MINUTES,
-  MAXIMUM_JOURNAL_TEXT_LENGTH,
-  MAXIMUM_NAME_LENGTH,
-  MAXIMUM_QUESTION_LENGTH,
-  MAXIMUM_TITLE_LENGTH,
   MINIMUM_DURATION_MINUTES,
   REMINDER_LEAD_MINUTES,
 } from '../limits';
@@ -28,6 +24,7 @@ import {
   instantSchema,
   planetSchema,
   scoredSegmentSchema,
+  timestampSchema,
   timeZoneSchema,
 } from './value-schemas';
 
@@ -35,13 +32,15 @@ export const BACKUP_FORMAT = 'vedic-timing-backup';
 export const BACKUP_VERSION = 1;
 
 const idSchema = z.string().min(1);
+/** The forms' length limits do not apply: one long value would make the whole file invalid. */
+const userTextSchema = z.string();
 
 const profileSchema: z.ZodType<Profile> = z.object({
   id: idSchema,
-  name: z.string().max(MAXIMUM_NAME_LENGTH).nullable(),
+  name: userTextSchema.nullable(),
   birth: birthDetailsSchema,
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 const preferencesSchema: z.ZodType<StoredPreferences> = z.object({
@@ -55,37 +54,37 @@ const preferencesSchema: z.ZodType<StoredPreferences> = z.object({
     morningSummary: z.boolean(),
     chapterChanges: z.boolean(),
   }),
-  updatedAt: instantSchema,
+  updatedAt: timestampSchema,
 });
 
 const eventSchema: z.ZodType<PlannedEvent> = z.object({
   id: idSchema,
-  title: z.string().max(MAXIMUM_TITLE_LENGTH),
+  title: userTextSchema,
   category: categorySchema,
   start: instantSchema,
   durationMinutes: z.int().min(MINIMUM_DURATION_MINUTES).max(MAXIMUM_DURATION_MINUTES),
   reminderLeadMinutes: z.literal(REMINDER_LEAD_MINUTES).nullable(),
   city: citySchema,
   rating: scoredSegmentSchema.nullable(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 const analysisSchema: z.ZodType<SavedAnalysis> = z.object({
   id: idSchema,
-  question: z.string().max(MAXIMUM_QUESTION_LENGTH),
+  question: userTextSchema,
   category: categorySchema,
   rangeDays: z.literal(ANALYSIS_RANGES),
   hoursOption: z.enum(HOURS_OPTIONS),
   hours: hourRangeSchema,
   city: citySchema,
   result: analysisResultSchema,
-  createdAt: instantSchema,
+  createdAt: timestampSchema,
 });
 
 const journalEntrySchema: z.ZodType<JournalEntry> = z.object({
   id: idSchema,
-  text: z.string().max(MAXIMUM_JOURNAL_TEXT_LENGTH),
+  text: userTextSchema,
   taggedInstant: instantSchema,
   timeZone: timeZoneSchema,
   mahadashaLord: planetSchema,
@@ -93,19 +92,18 @@ const journalEntrySchema: z.ZodType<JournalEntry> = z.object({
   horaLord: horaLordSchema.nullable(),
   isPastEvent: z.boolean(),
   eventId: idSchema.nullable(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 const journalDraftSchema: z.ZodType<JournalDraft> = z.object({
   key: idSchema,
-  // No maximum: a draft is stored before the form validates its length.
-  text: z.string(),
+  text: userTextSchema,
   entryId: idSchema.nullable(),
   pastEvent: z
     .object({ instant: instantSchema, city: citySchema, eventId: idSchema.nullable() })
     .nullable(),
-  updatedAt: instantSchema,
+  updatedAt: timestampSchema,
 });
 
 /** The fields that every version of the format has. */
@@ -115,7 +113,7 @@ export const backupHeaderSchema = z.object({
 });
 
 export const backupSchema = backupHeaderSchema.extend({
-  exportedAt: instantSchema,
+  exportedAt: timestampSchema,
   profile: profileSchema.nullable(),
   settings: preferencesSchema.nullable(),
   events: z.array(eventSchema).refine((rows) => hasUniqueValues(rows, 'id')),

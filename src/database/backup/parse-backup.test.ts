@@ -88,6 +88,24 @@ it('rejects two entries with one id', () => {
   expect(parseBackup(text)).toEqual({ error: { cause: 'invalidField', path: 'journalEntries' } });
 });
 
+it.each(['exportedAt', 'profile.createdAt', 'journalEntries[0].updatedAt'])(
+  'rejects %s in seconds',
+  (path) => {
+    const text = replaceField(path, 1_799_474_400);
+
+    expect(parseBackup(text)).toEqual({ error: { cause: 'invalidField', path } });
+  },
+);
+
+it.each(['profile.name', 'events[0].title', 'analyses[0].question', 'journalEntries[0].text'])(
+  'accepts %s over the length limit of its form',
+  (path) => {
+    const text = replaceField(path, 'a'.repeat(5001));
+
+    expect(parseBackup(text)).toEqual({ backup: JSON.parse(text) });
+  },
+);
+
 it('drops a device setting that was added to the file', () => {
   const text = replaceField('settings.usesDeviceLocation', true);
 

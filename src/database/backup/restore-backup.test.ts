@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 
 import backupV1 from '../../../test/fixtures/backup-v1.json';
-import { buildJournalDraft, buildProfile } from '../../../test/support/builders';
+import { buildJournalDraft, buildJournalEntry, buildProfile } from '../../../test/support/builders';
 import { DELHI, LONDON } from '../../../test/support/cities';
 import { createTestDatabase } from '../../../test/support/test-database';
 import type { Database } from '../database';
 import { listJournalDrafts, saveJournalDraft } from '../journal-drafts';
+import { insertJournalEntry } from '../journal-entries';
 import { getProfile, saveProfile } from '../profile';
 import { getSettings, updateSettings } from '../settings';
 import { type Backup, backupSchema } from './backup-schema';
@@ -134,6 +135,17 @@ it('keeps a stored draft when the backup has a newer one with the same key', () 
   expect(listJournalDrafts(database)).toContainEqual(
     expect.objectContaining({ key: 'new', text: 'Stored' }),
   );
+});
+
+it.each([
+  { action: 'skips', age: 'older', updatedAt: 1, expectedCount: 0 },
+  { action: 'adds', age: 'newer', updatedAt: 3, expectedCount: 1 },
+])('$action a draft that is $age than its stored entry', ({ updatedAt, expectedCount }) => {
+  insertJournalEntry(database, buildJournalEntry({ id: 'entry', updatedAt: 2 }));
+
+  restoreFixture({ journalDrafts: [buildJournalDraft({ entryId: 'entry', updatedAt })] });
+
+  expect(listJournalDrafts(database)).toHaveLength(expectedCount);
 });
 
 it('reports every row as unchanged on a second restore', () => {

@@ -1,5 +1,6 @@
 import type { Database } from '../database';
 import { type JournalDraft, listJournalDrafts, saveJournalDrafts } from '../journal-drafts';
+import { getJournalEntry } from '../journal-entries';
 import { getProfile, type Profile, saveProfile } from '../profile';
 import {
   getSettings,
@@ -65,6 +66,14 @@ function shouldReplaceProfile(
 /** A stored draft is never replaced: two drafts with one key can hold unrelated text. */
 function addMissingDrafts(database: Database, drafts: JournalDraft[]): void {
   const storedKeys = new Set(listJournalDrafts(database).map((draft) => draft.key));
-  const missingDrafts = drafts.filter((draft) => !storedKeys.has(draft.key));
+  const missingDrafts = drafts.filter(
+    (draft) => !storedKeys.has(draft.key) && !isDraftStale(database, draft),
+  );
   saveJournalDrafts(database, missingDrafts);
+}
+
+/** True when the draft's entry has a later edit, which saving the draft would overwrite. */
+function isDraftStale(database: Database, { entryId, updatedAt }: JournalDraft): boolean {
+  const entry = entryId === null ? null : getJournalEntry(database, entryId);
+  return entry !== null && entry.updatedAt > updatedAt;
 }

@@ -11,7 +11,7 @@ import {
   MAXIMUM_DATE,
   MINIMUM_DATE,
 } from '../../domain/time/civil-date';
-import { MS_PER_DAY, MS_PER_SECOND } from '../../domain/time/instant';
+import { containsInstant, MS_PER_DAY, MS_PER_SECOND } from '../../domain/time/instant';
 import { isTimeZone } from '../../domain/time/time-zone';
 import { type AnalysisResult, EXCLUSION_REASONS } from '../../domain/timing/analysis';
 import { CATEGORIES } from '../../domain/timing/category';
@@ -23,11 +23,18 @@ import { type ScoredSegment, SIGNALS } from '../../domain/timing/score';
 /** Covers any UTC offset, and the dates that an analysis searches after MAXIMUM_DATE. */
 const INSTANT_MARGIN_MS = 40 * MS_PER_DAY;
 const SECONDS_PER_DAY = MS_PER_DAY / MS_PER_SECOND;
+/** The years 2023 to 2103 in seconds. As milliseconds, these are four weeks of early 1970. */
+const EPOCH_SECONDS_RANGE = { start: 1_700_000_000, end: 4_200_000_000 };
 
 export const instantSchema = z
   .int()
   .min(encodeAsUtc(MINIMUM_DATE) - INSTANT_MARGIN_MS)
   .max(encodeAsUtc(MAXIMUM_DATE) + INSTANT_MARGIN_MS);
+
+/** A reading of the device clock. Rejects a value that was converted to seconds. */
+export const timestampSchema = instantSchema.refine(
+  (instant) => !containsInstant(EPOCH_SECONDS_RANGE, instant),
+);
 
 export const timeZoneSchema = z.string().refine(isTimeZone);
 export const planetSchema = z.enum(PLANETS);

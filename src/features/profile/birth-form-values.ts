@@ -5,7 +5,6 @@ import type { City } from '../../domain/location';
 import { type CivilDate, type ClockTime, MINIMUM_DATE } from '../../domain/time/civil-date';
 import type { Instant } from '../../domain/time/instant';
 import { toLocalDateTime } from '../../domain/time/time-zone';
-import { formatUtcOffset } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 
 export interface BirthFormValues {
@@ -62,13 +61,7 @@ function validateBirthDetails(birth: BirthDetails, now: Instant): FieldErrors<Bi
   const resolution = resolveBirth(birth);
   switch (resolution.kind) {
     case 'skipped':
-      return {
-        time: t('profile.errors.timeSkipped', {
-          city: birth.city.name,
-          before: formatUtcOffset(resolution.offsetBeforeSeconds),
-          after: formatUtcOffset(resolution.offsetAfterSeconds),
-        }),
-      };
+      return { time: t('profile.errors.timeSkipped') };
     case 'repeated':
       return { utcOffsetSeconds: t('profile.errors.timeRepeated') };
     case 'resolved':

@@ -27,7 +27,13 @@ interface UtcOffsetFieldProps {
 
 function describeOffset(birth: BirthDetails): string {
   const resolution = resolveBirth(birth);
-  if (resolution.kind !== 'resolved') {
+  if (resolution.kind === 'skipped') {
+    return t('profile.offset.skipped', {
+      before: formatUtcOffset(resolution.offsetBeforeSeconds),
+      after: formatUtcOffset(resolution.offsetAfterSeconds),
+    });
+  }
+  if (resolution.kind === 'repeated') {
     return t('profile.offset.changedThatDay');
   }
   const offset = formatUtcOffset(resolution.utcOffsetSeconds);

@@ -12,10 +12,9 @@ import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
 import { BirthInputs, CurrentInputs } from './calculation-inputs';
 import { ConventionNote } from './convention-note';
+import { CONVENTIONS } from './conventions';
 import { CategoryTable, RelationTable } from './planet-tables';
 import { PointsTable, RatingTable } from './score-tables';
-
-const CONVENTIONS = t('method.conventions', { returnObjects: true });
 
 export function MethodScreen(): ReactElement {
   return (

@@ -52,6 +52,15 @@ describe('method', () => {
     expect(screen.root).toHaveTextContent(/Choghadiya: Amrit, Shubh, Labh\+15/);
   });
 
+  it.each([/under 20 minutes/, /the 3rd, 5th or 7th star/, /the 4th, 8th or 12th sign/])(
+    'states the rule %s',
+    async (pattern) => {
+      await renderSettingsPage('How this is calculated');
+
+      expect(screen.getByText(pattern)).toBeOnTheScreen();
+    },
+  );
+
   it('marks the points as this app’s choice', async () => {
     await renderSettingsPage('How this is calculated');
 

@@ -110,3 +110,15 @@ it('reports files that could not be deleted', async () => {
 
   expect(toasts).toEqual([{ kind: 'error', title: 'Deleted, but traces remain' }]);
 });
+
+it('deletes archived databases even when cached files cannot be deleted', async () => {
+  const { services, user } = await renderSettings({
+    services: {
+      deleteCachedFiles: () => Promise.reject(createInjectedFailure('deleteCachedFiles')),
+    },
+  });
+
+  await resetAllData(user);
+
+  expect(services.deleteArchivedDatabases).toHaveBeenCalledTimes(1);
+});

@@ -7,7 +7,7 @@ import {
   buildJournalEntry,
   buildProfile,
 } from '../../../test/support/builders';
-import { LONDON } from '../../../test/support/cities';
+import { LONDON, PUNE } from '../../../test/support/cities';
 import { pressButton } from '../../../test/support/press-button';
 import { renderApp, type RenderAppOptions } from '../../../test/support/render-app';
 import { renderSettingsPage } from '../../../test/support/settings-steps';
@@ -64,6 +64,17 @@ it('restores once on a double tap', async () => {
   });
 
   expect(toasts).toEqual([{ kind: 'success', title: 'Restored 1 item' }]);
+});
+
+it.each([
+  ['offset override', { utcOffsetSeconds: 17_460 }, /^Use the backup’s.*UTC\+4:51/],
+  ['latitude', { city: { ...PUNE, latitude: 20 } }, /^Use the backup’s.*20\.00° N/],
+])('shows the %s when nothing else in the birth details differs', async (_field, changes, name) => {
+  const profile = buildProfile({ birth: { ...buildProfile().birth, ...changes } });
+
+  await renderRestoreSheet({ profile });
+
+  expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
 });
 
 it('keeps different birth details by default', async () => {

@@ -35,7 +35,7 @@ export const method = {
   },
   categories: {
     title: 'Activities',
-    text: 'These count only once you have picked an activity. Other planets’ hours are neutral.',
+    text: 'These count only once you have picked an activity. Other planets’ hours are neutral, and Ketu rules no hour.',
     favorable: 'Suited: {{planets}}',
     adverse: 'Against: {{planets}}',
   },
@@ -94,12 +94,12 @@ export const method = {
       notes: [
         {
           title: 'What is left out',
-          text: 'Anything in the past, outside your chosen hours, under twenty minutes long or rated “With care”. So are Rahu Kaal, Yamaganda, Gulika and hours that work against your activity.',
+          text: 'Anything in the past, outside your chosen hours, under {{minimumWindowMinutes}} minutes long or rated “With care”. So are Rahu Kaal, Yamaganda, Gulika and hours that work against your activity.',
           isAppChoice: true,
         },
         {
           title: 'Your Moon',
-          text: 'Tarabala is low on the 3rd, 5th and 7th star of each nine from your birth star. Chandrabala is low in the 4th, 8th and 12th sign from your birth Moon. Neither adds points.',
+          text: 'Tarabala is low on the {{badTaras}} star of each nine from your birth star. Chandrabala is low in the {{badHouses}} sign from your birth Moon. Neither adds points.',
         },
         {
           title: 'Best times',

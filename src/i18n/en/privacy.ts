@@ -10,7 +10,7 @@ export const privacy = {
     },
     {
       title: 'Your location',
-      text: 'Read only if you allow it, approximately, and while the app is open. The name of the town comes from a list inside the app.',
+      text: 'Read only if you allow it, approximately, and while the app is open. The town’s name comes from a list inside the app. Events and analyses keep the place they were made for, so a backup includes it.',
     },
     {
       title: 'What you can send',
@@ -35,7 +35,7 @@ export const privacy = {
     },
     {
       title: 'Sun, Moon and planets',
-      text: 'VSOP87 by Bretagnon and Francou, and ELP/MPP02 by Chapront and Francou, shortened from the tables in astronomia.',
+      text: 'VSOP87 by Bretagnon and Francou, and ELP/MPP02 by Chapront and Francou, shortened from the tables in astronomia, ©\u00A0Sonia Keys and Commenthol.',
       license: 'MIT',
       source: 'github.com/commenthol/astronomia',
     },
@@ -59,8 +59,8 @@ export const privacy = {
     },
     {
       title: 'Icons',
-      text: 'Lucide, by its contributors.',
-      license: 'ISC',
+      text: 'Lucide, by its contributors. Some derive from Feather, by Cole Bemis.',
+      license: 'ISC and MIT',
       source: 'lucide.dev',
     },
   ],

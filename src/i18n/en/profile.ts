@@ -32,8 +32,7 @@ export const profile = {
     dateOutOfRange: 'Pick a date between 1900 and today.',
     timeMissing: 'Pick a time, or say that you don’t know it.',
     timeInFuture: 'That time has not come yet.',
-    timeSkipped:
-      'Clocks in {{city}} jumped from {{before}} to {{after}} that day, so this time never showed. Check it, or change the clock offset below.',
+    timeSkipped: 'The clocks skipped this time that day.',
     timeRepeated: 'Choose which of the two you mean.',
     cityMissing: 'Pick the town you were born in.',
   },
@@ -41,6 +40,8 @@ export const profile = {
     automatic: 'Clocks there read {{offset}} that day.',
     custom: 'Using {{offset}}, as you chose.',
     changedThatDay: 'The clocks there changed that day.',
+    skipped:
+      'Clocks there jumped from {{before}} to {{after}}. Check the time, or change the offset.',
     change: 'Change',
     changeLabel: 'Change clock offset',
     repeated: '{{time}} happened twice as the clocks went back. Which was it?',
