@@ -45,7 +45,7 @@ export const plan = {
     errors: {
       titleMissing: 'Give the event a title.',
       titleTooLong: 'Shorten the title to {{maximum}} characters. It has {{length}}.',
-      duration: 'Enter whole minutes from {{minimum}} to {{maximum}}, such as 45.',
+      duration: 'Enter whole minutes from {{minimum}} to {{maximum}}.',
     },
   },
   rating: {

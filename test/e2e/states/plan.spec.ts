@@ -27,8 +27,14 @@ test('the event form without suggestions, with errors and a passed reminder', as
   await pressButton(page, 'Save event');
   await page.getByText('Give the event a title.').scrollIntoViewIfNeeded();
   await checkState(page, 'plan-form-errors');
+});
+
+test('an event saved after its reminder time', async ({ page }) => {
+  await openPreview(page, { sample: 'profile' });
+  await openTab(page, 'Plan');
+  await pressButton(page, 'Add event');
   await page.getByLabel('Title').fill('Call home');
-  await page.getByLabel('Number of minutes').fill('20');
+  await pickTime(page, 'Time', '14:00');
   await pressButton(page, 'Save event');
   await expect(page.getByText('Saved without a reminder')).toBeVisible();
   await checkState(page, 'plan-reminder-passed');
