@@ -118,5 +118,5 @@ function RepeatedTimeChoice({ birth, error, onChange }: UtcOffsetFieldProps): Re
 const styles = StyleSheet.create({
   // Reads as the hint of the city field above it.
   summary: { marginTop: -SPACING.lg, marginBottom: -SPACING.sm },
-  description: { flex: 1 },
+  description: { flex: 1, paddingVertical: SPACING.sm },
 });
