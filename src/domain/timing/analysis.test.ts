@@ -1,29 +1,10 @@
-import { DELHI, TROMSO } from '../../../test/support/cities';
-import { computeMahadashas } from '../chart/dasha';
+import { TROMSO } from '../../../test/support/cities';
+import { buildQuery, parseTime } from '../../../test/support/window-query';
 import { findBestWindows } from './analysis';
-import { ALL_HOURS, DEFAULT_ACTIVE_HOURS } from './hour-range';
+import { ALL_HOURS } from './hour-range';
 
 // The supportive scores for communication in Delhi on Monday 2022-01-24, by hora index:
 // 0 scores 80, 4 scores 70, 9 scores 65, 11 scores 70 and 13 scores 75.
-const NATAL_IN_MOON_DASHA = {
-  mahadashas: computeMahadashas(Date.parse('2020-01-01'), 41),
-  moonNakshatra: null,
-  moonSign: null,
-};
-
-function parseTime(time, date = '2022-01-24') {
-  return Date.parse(`${date}T${time}+05:30`);
-}
-
-function buildQuery({ location = DELHI, moonNakshatra = null, ...overrides } = {}) {
-  return {
-    context: { location, natal: { ...NATAL_IN_MOON_DASHA, moonNakshatra } },
-    category: 'communication',
-    hours: DEFAULT_ACTIVE_HOURS,
-    now: parseTime('06:00'),
-    ...overrides,
-  };
-}
 
 describe('findBestWindows', () => {
   it('orders by score, then by start', () => {
@@ -78,6 +59,14 @@ describe('findBestWindows', () => {
     const { windows } = findBestWindows(1, query);
 
     expect(windows).toMatchObject([{ end: parseTime('00:00', '2022-01-25') }]);
+  });
+
+  it('lets a window cross midnight in a range of several dates', () => {
+    const query = buildQuery({ category: null, hours: { start: '23:45', end: '00:10' } });
+
+    const { windows } = findBestWindows(7, query);
+
+    expect(windows.map(({ start, end }) => (end - start) / 60_000)).toEqual([25, 25, 25]);
   });
 
   it('reports each reason that removed a segment', () => {

@@ -1,5 +1,5 @@
 import { addDays, type CivilDate } from '../time/civil-date';
-import { toLocalDateTime } from '../time/time-zone';
+import { getDateInterval, toLocalDateTime } from '../time/time-zone';
 import { searchCandidates } from './candidates';
 import { listSupportedDates } from './date-range';
 import { countMoonFactors } from './moon-factors';
@@ -54,7 +54,9 @@ export function findBestWindows(rangeDays: AnalysisRangeDays, query: WindowQuery
 function searchRange(firstDate: CivilDate, dateCount: number, query: WindowQuery): RangeResult {
   const { location } = query.context;
   const dates = listSupportedDates(firstDate, dateCount);
-  const search = searchCandidates(dates, location, query.hours, query.now);
+  const isSingleDate = dateCount === 1;
+  const latestEnd = isSingleDate ? getDateInterval(firstDate, location.timeZone).end : Infinity;
+  const search = searchCandidates(dates, location, query.hours, query.now, latestEnd);
   const selection = selectWindows(search.candidates, query);
 
   const exclusions: ExclusionReason[] = [...selection.exclusions];
@@ -67,7 +69,7 @@ function searchRange(firstDate: CivilDate, dateCount: number, query: WindowQuery
   const windows = takeDistinctWindows(
     selection.windows.sort(compareWindows),
     (first, second) =>
-      isSameHora(first, second) || (dateCount > 1 && isSameDate(first, second, location.timeZone)),
+      isSameHora(first, second) || (!isSingleDate && isSameDate(first, second, location.timeZone)),
   );
   return { windows, exclusions };
 }

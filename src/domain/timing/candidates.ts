@@ -1,12 +1,13 @@
+import { getItem } from '../array';
 import type { Location } from '../location';
-import type { CivilDate } from '../time/civil-date';
-import { type Instant, type Interval, MS_PER_MINUTE } from '../time/instant';
+import { addDays, type CivilDate } from '../time/civil-date';
+import { type Instant, intersectIntervals, type Interval, MS_PER_MINUTE } from '../time/instant';
 import { getDateRangeInterval } from './date-range';
 import { type HourRange, listHourIntervals } from './hour-range';
 import type { Segment } from './segment';
 import { listVedicDays } from './vedic-day';
 
-/** The part of segment that is in the future, on one civil date and within the searched hours. */
+/** The part of segment that is in the future and within the searched hours. */
 export interface Candidate extends Interval {
   segment: Segment;
 }
@@ -20,21 +21,28 @@ export interface CandidateSearch {
 
 export const MINIMUM_WINDOW_MINUTES = 20;
 
-/** Clips the segments of dates, which are consecutive, to now and to hours. */
+/**
+ * Returns the candidates that start on dates, which are consecutive. Each is clipped to hours and
+ * to [now, latestEnd), and may end after midnight.
+ */
 export function searchCandidates(
   dates: CivilDate[],
   location: Location,
   hours: HourRange,
   now: Instant,
+  latestEnd: Instant = Infinity,
 ): CandidateSearch {
   if (dates.length === 0) {
     return { candidates: [], hasSegmentOutsideHours: false, hasPolarDate: false };
   }
   const range = getDateRangeInterval(dates, location.timeZone);
-  const futureRange = { start: Math.max(range.start, now), end: range.end };
-  const hourIntervals = dates
-    .flatMap((date) => listHourIntervals(date, hours, location.timeZone))
-    .map(({ start, end }) => ({ start: Math.max(start, now), end }));
+  const bounds = { start: Math.max(range.start, now), end: latestEnd };
+  const followingDate = addDays(getItem(dates, dates.length - 1), 1);
+  const hourIntervals = mergeAdjacentIntervals(
+    [...dates, followingDate].flatMap((date) => listHourIntervals(date, hours, location.timeZone)),
+  )
+    .flatMap((interval) => intersectIntervals(interval, bounds) ?? [])
+    .filter(({ start }) => start < range.end);
   const days = listVedicDays(range, location);
 
   const candidatesBySegment = days.flatMap(({ sunrise, nextSunrise, segments }) => {
@@ -42,7 +50,8 @@ export function searchCandidates(
       ({ start, end }) => start < nextSunrise && sunrise < end,
     );
     return segments
-      .filter((segment) => hasMinimumDuration(clipSegment(segment, futureRange)))
+      .filter((segment) => segment.start < range.end)
+      .filter((segment) => hasMinimumDuration(clipSegment(segment, bounds)))
       .map((segment) =>
         intervals.map((interval) => clipSegment(segment, interval)).filter(hasMinimumDuration),
       );
@@ -52,6 +61,20 @@ export function searchCandidates(
     hasSegmentOutsideHours: candidatesBySegment.some((candidates) => candidates.length === 0),
     hasPolarDate: dates.some((date) => days.every((day) => day.date !== date)),
   };
+}
+
+/** Joins each of intervals, which are in time order, to a predecessor that ends at its start. */
+function mergeAdjacentIntervals(intervals: Interval[]): Interval[] {
+  const mergedIntervals: Interval[] = [];
+  for (const { start, end } of intervals) {
+    const previousInterval = mergedIntervals.at(-1);
+    if (previousInterval?.end === start) {
+      previousInterval.end = end;
+    } else {
+      mergedIntervals.push({ start, end });
+    }
+  }
+  return mergedIntervals;
 }
 
 /** The result has a negative duration when segment and interval are disjoint. */

@@ -1,6 +1,6 @@
-import { DELHI, TROMSO } from '../../../test/support/cities';
-import { computeMahadashas } from '../chart/dasha';
-import { ALL_HOURS, DEFAULT_ACTIVE_HOURS } from './hour-range';
+import { TROMSO } from '../../../test/support/cities';
+import { buildQuery, parseTime } from '../../../test/support/window-query';
+import { ALL_HOURS } from './hour-range';
 import {
   findNearestBetterWindow,
   findNextSupportiveWindow,
@@ -9,25 +9,6 @@ import {
 
 // The supportive windows for communication in Delhi on Monday 2022-01-24, by hora index:
 // 0 at 07:13-08:06, 4 at 10:47-11:13, 9 at 15:14-16:07, 11 at 17:00-17:54, 13 at 19:00-19:34.
-const NATAL_IN_MOON_DASHA = {
-  mahadashas: computeMahadashas(Date.parse('2020-01-01'), 41),
-  moonNakshatra: null,
-  moonSign: null,
-};
-
-function parseTime(time, date = '2022-01-24') {
-  return Date.parse(`${date}T${time}+05:30`);
-}
-
-function buildQuery({ location = DELHI, moonNakshatra = null, ...overrides } = {}) {
-  return {
-    context: { location, natal: { ...NATAL_IN_MOON_DASHA, moonNakshatra } },
-    category: 'communication',
-    hours: DEFAULT_ACTIVE_HOURS,
-    now: parseTime('06:00'),
-    ...overrides,
-  };
-}
 
 function listHoraIndexes(query) {
   return listSupportiveWindows('2022-01-24', query).map((window) => window.horaIndex);
@@ -56,6 +37,29 @@ describe('listSupportiveWindows', () => {
 
   it('omits a window shorter than 20 minutes', () => {
     expect(listHoraIndexes(buildQuery({ hours: { start: '07:30', end: '07:49' } }))).toEqual([]);
+  });
+
+  it('counts both sides of midnight towards the 20 minutes', () => {
+    // Without a category, the Mars hora from 23:27 to 00:33 scores 65.
+    const query = buildQuery({ category: null, hours: { start: '23:45', end: '00:10' } });
+
+    const windows = listSupportiveWindows('2022-01-24', query);
+
+    expect(windows).toMatchObject([
+      { start: parseTime('23:45'), end: parseTime('00:10', '2022-01-25') },
+    ]);
+  });
+
+  it('omits a window whose hours start on the following date', () => {
+    const query = buildQuery({ category: null, hours: { start: '00:00', end: '05:00' } });
+
+    expect(listHoraIndexes(query)).toEqual([]);
+  });
+
+  it('returns no window once the date has ended', () => {
+    const now = parseTime('00:05', '2022-01-25');
+
+    expect(listHoraIndexes(buildQuery({ category: null, hours: ALL_HOURS, now }))).toEqual([]);
   });
 
   it('omits a supportive segment in an inauspicious period', () => {

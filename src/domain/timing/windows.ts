@@ -50,7 +50,7 @@ export function selectWindows(
   return { windows, exclusions: [...exclusions] };
 }
 
-/** Returns the supportive windows of the civil date, in time order. */
+/** Returns the supportive windows that start on the civil date, in time order. */
 export function listSupportiveWindows(date: CivilDate, query: WindowQuery): TimingWindow[] {
   const { candidates } = searchCandidates([date], query.context.location, query.hours, query.now);
   return selectWindows(candidates, query).windows.filter(({ signal }) => signal === 'supportive');

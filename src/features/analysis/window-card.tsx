@@ -7,6 +7,7 @@ import { FactorList } from '../../components/factor-list';
 import { SignalBadge } from '../../components/signal-badge';
 import type { SavedAnalysis } from '../../database/analyses';
 import type { CivilDate } from '../../domain/time/civil-date';
+import { roundToMinute } from '../../domain/time/instant';
 import { toLocalDateTime } from '../../domain/time/time-zone';
 import type { TimingWindow } from '../../domain/timing/windows';
 import { formatRelativeDate } from '../../i18n/format';
@@ -44,7 +45,7 @@ export const WindowCard = memo(function WindowCard({
   const uses24HourClock = useAtomValue(uses24HourClockAtom);
   const time = createTimeFormatter(city.timeZone, uses24HourClock).formatTimeRange(window);
   // window.date is the Vedic date, which is the previous civil date between midnight and sunrise.
-  const civilDate = toLocalDateTime(window.start, city.timeZone).date;
+  const civilDate = toLocalDateTime(roundToMinute(window.start), city.timeZone).date;
   const date = formatRelativeDate(civilDate, today, 'weekdayShort');
 
   function planEvent(): void {
