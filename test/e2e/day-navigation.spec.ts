@@ -31,3 +31,21 @@ test('returning to today scrolls to the current row', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /current hour$/ })).toBeInViewport();
 });
+
+test.describe('in a short window', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the third hora after the current one is visible', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /^Mercury, 12:44\sam/ })).toBeInViewport({
+      ratio: 0.5,
+    });
+  });
+
+  test('"Back to today" selects the current date', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Saturday, 16 January' }).click();
+
+    await pressButton(page, 'Back to today');
+
+    await expect(page.getByRole('radio', { name: 'Thursday, 14 January' })).toBeChecked();
+  });
+});

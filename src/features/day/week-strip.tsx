@@ -1,37 +1,34 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  addDays,
-  type CivilDate,
-  isSupportedDate,
-  listWeekDates,
-} from '../../domain/time/civil-date';
+import { addDays, type CivilDate, isSupportedDate } from '../../domain/time/civil-date';
 import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
+import { todayAtom } from '../../state/location';
 import { Row } from '../../ui/layout';
 import { LARGE_FONT_SCALE, Text } from '../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { SwipeArea } from './swipe-area';
-import { DAYS_PER_WEEK, useWeekMargin } from './use-week-margin';
+import { DAYS_PER_WEEK } from './use-week-margin';
 
 interface WeekStripProps {
+  dates: CivilDate[];
   selectedDate: CivilDate;
-  today: CivilDate;
   onSelect(date: CivilDate): void;
 }
 
-export function WeekStrip({ selectedDate, today, onSelect }: WeekStripProps): ReactElement {
+export function WeekStrip({ dates, selectedDate, onSelect }: WeekStripProps): ReactElement {
   const { colors } = useTheme();
-  const marginHorizontal = useWeekMargin();
+  const today = useAtomValue(todayAtom);
   return (
     <SwipeArea
       testId="week-swipe"
       onSwipe={(step) => onSelect(addDays(selectedDate, step * DAYS_PER_WEEK))}
     >
-      <Row role="radiogroup" aria-label={t('day.week')} isJustified style={{ marginHorizontal }}>
-        {listWeekDates(selectedDate).map((date) => {
+      <Row role="radiogroup" aria-label={t('day.week')} isJustified>
+        {dates.map((date) => {
           const isSelected = date === selectedDate;
           return (
             <Touchable
