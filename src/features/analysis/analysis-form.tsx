@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useSetAtom } from 'jotai';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CategoryField } from '../../components/category-field';
@@ -24,6 +24,7 @@ import {
   resolveCategory,
   validateAnalysisForm,
 } from './analysis-form-values';
+import { AnalysisHistory } from './analysis-history';
 import { PolarBanner } from './polar-banner';
 import { EXAMPLE_QUESTIONS, QuestionField } from './question-field';
 import { HoursField, RangeField } from './search-fields';
@@ -31,11 +32,9 @@ import { HoursField, RangeField } from './search-fields';
 interface AnalysisFormProps {
   city: City;
   editedAnalysis: SavedAnalysis | null;
-  /** Content below the fields. */
-  children: ReactNode;
 }
 
-export function AnalysisForm({ city, editedAnalysis, children }: AnalysisFormProps): ReactElement {
+export function AnalysisForm({ city, editedAnalysis }: AnalysisFormProps): ReactElement {
   const navigation = useNavigation();
   const runAnalysis = useSetAtom(runAnalysisAtom);
   const [savedQuestion, setSavedQuestion] = useState(editedAnalysis?.question);
@@ -63,7 +62,8 @@ export function AnalysisForm({ city, editedAnalysis, children }: AnalysisFormPro
   const currentValues = useStore(form.store, (state) => state.values);
   const currentCategory = resolveCategory(currentValues);
   const recoverableQuestions = ['', savedQuestion, ...EXAMPLE_QUESTIONS];
-  useDiscardGuard(!recoverableQuestions.includes(currentValues.question.trim()));
+  const hasUnsavedQuestion = !recoverableQuestions.includes(currentValues.question.trim());
+  useDiscardGuard(hasUnsavedQuestion);
 
   return (
     <Screen
@@ -88,7 +88,8 @@ export function AnalysisForm({ city, editedAnalysis, children }: AnalysisFormPro
       </form.Field>
       <form.Field name="rangeDays">{(field) => <RangeField {...bindField(field)} />}</form.Field>
       <form.Field name="hoursOption">{(field) => <HoursField {...bindField(field)} />}</form.Field>
-      {children}
+      {/* Editing an earlier analysis would overwrite an unsaved question. */}
+      {!hasUnsavedQuestion && <AnalysisHistory />}
       <GuidanceNote />
     </Screen>
   );

@@ -10,7 +10,6 @@ import { PUNE, TROMSO } from '../../../test/support/cities';
 import { pressButton } from '../../../test/support/press-button';
 import { listAnalyses } from '../../database/analyses';
 import { createRange } from '../../domain/array';
-import { MS_PER_DAY } from '../../domain/time/instant';
 
 describe('question', () => {
   it('counts the characters', async () => {
@@ -113,6 +112,14 @@ describe('search', () => {
 });
 
 describe('history', () => {
+  it('is hidden while the question is unsaved', async () => {
+    const { user } = await openAnalysis({ analyses: [buildAnalysis()] });
+
+    await user.paste(getQuestionInput(), 'Call Asha');
+
+    expect(screen.queryByText('Earlier questions')).not.toBeOnTheScreen();
+  });
+
   it('lists older questions after "Show more"', async () => {
     const analyses = createRange(6).map((index) =>
       buildAnalysis({ question: `Question ${index}` }),
@@ -126,6 +133,14 @@ describe('history', () => {
 });
 
 describe('location', () => {
+  it('shows the form once the city prompt is answered', async () => {
+    const { user } = await openAnalysis({ settings: { manualCity: null } });
+
+    await pressButton(user, 'I’m in Pune');
+
+    expect(getQuestionInput()).toBeOnTheScreen();
+  });
+
   it('prompts for a city when the location permission is revoked', async () => {
     const { locationProvider, moveToBackground, moveToForeground } = await openAnalysis({
       locationPermission: 'granted',
@@ -140,12 +155,7 @@ describe('location', () => {
   });
 
   it('shows the polar message on a date without a sunrise', async () => {
-    const { advanceTime } = await openAnalysis({
-      now: '2026-11-21T12:00:00+01:00',
-      settings: { manualCity: TROMSO },
-    });
-
-    await advanceTime(30 * MS_PER_DAY);
+    await openAnalysis({ now: '2026-12-21T12:00:00+01:00', settings: { manualCity: TROMSO } });
 
     expect(
       screen.getByText('Planetary hours unavailable at this latitude today'),

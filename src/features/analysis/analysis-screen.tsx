@@ -21,9 +21,5 @@ export function AnalysisScreen(): ReactElement {
       </Screen>
     );
   }
-  return (
-    <AnalysisForm key={editCount} city={city} editedAnalysis={editedAnalysis}>
-      <AnalysisHistory />
-    </AnalysisForm>
-  );
+  return <AnalysisForm key={editCount} city={city} editedAnalysis={editedAnalysis} />;
 }

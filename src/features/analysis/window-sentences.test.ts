@@ -31,4 +31,10 @@ describe('describeWindows', () => {
       'Here is another Mercury hour for communication, and the planet of the day backs it.',
     );
   });
+
+  it('varies the opening of a third window with the same hora lord', () => {
+    const sentences = describeWindows([buildWindow(), buildWindow(), buildWindow()], 'planning');
+
+    expect(sentences[2]).toMatch(/^One more Mercury hour leaves room for planning, /);
+  });
 });

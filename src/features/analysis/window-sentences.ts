@@ -16,19 +16,24 @@ export function describeWindows(windows: TimingWindow[], category: Category): st
       listClauses(window).find((candidate) => !usedClauses.has(candidate)) ?? window.choghadiya;
     usedClauses.add(clause);
 
-    const isLordRepeated = windows
+    const repeatCount = windows
       .slice(0, index)
-      .some(({ horaLord }) => horaLord === window.horaLord);
-    const opening = isLordRepeated
-      ? t('analysis.windowSentences.repeatedOpening', {
-          hora: getHoraName(window.horaLord),
-          category: t(`astrology.categories.${category}`).toLowerCase(),
-        })
-      : t(`analysis.windowSentences.openings.${category}.${window.horaLord}`);
+      .filter(({ horaLord }) => horaLord === window.horaLord).length;
     return t('analysis.windowSentences.sentence', {
-      opening,
+      opening: getOpening(window, category, repeatCount),
       clause: t(`analysis.windowSentences.clauses.${clause}`),
     });
+  });
+}
+
+/** repeatCount is the number of earlier windows that have the same hora lord. */
+function getOpening({ horaLord }: TimingWindow, category: Category, repeatCount: number): string {
+  if (repeatCount === 0) {
+    return t(`analysis.windowSentences.openings.${category}.${horaLord}`);
+  }
+  return t(`analysis.windowSentences.${repeatCount === 1 ? 'secondOpening' : 'thirdOpening'}`, {
+    hora: getHoraName(horaLord),
+    category: t(`astrology.categories.${category}`).toLowerCase(),
   });
 }
 

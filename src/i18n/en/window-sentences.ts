@@ -1,7 +1,8 @@
 /** A window's sentence is an opening, by category and hora lord, and a clause about one factor. */
 export const windowSentences = {
   sentence: '{{opening}}, {{clause}}.',
-  repeatedOpening: 'Here is another {{hora}} for {{category}}',
+  secondOpening: 'Here is another {{hora}} for {{category}}',
+  thirdOpening: 'One more {{hora}} leaves room for {{category}}',
   openings: {
     communication: {
       sun: 'The Sun’s hour helps you speak with authority',

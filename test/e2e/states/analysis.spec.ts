@@ -53,11 +53,13 @@ test('a result without a window', async ({ page }) => {
   await checkState(page, 'analysis-no-window');
 });
 
-test('Analysis after the polar night begins', async ({ page }) => {
-  const now = '2026-10-01T12:00:00+02:00';
-  await page.clock.setSystemTime(now);
-  await openAnalysis(page, { sample: 'polar', now });
-  await page.clock.setSystemTime('2026-12-01T12:00:00+01:00');
+test('Analysis without a city', async ({ page }) => {
+  await openAnalysis(page, { sample: 'no-city' });
+  await checkState(page, 'analysis-no-city');
+});
+
+test('Analysis during the polar night', async ({ page }) => {
+  await openAnalysis(page, { sample: 'polar', now: '2026-12-01T12:00:00+01:00' });
   await expect(page.getByText(/^Only dates with a sunrise/)).toBeVisible();
   await checkState(page, 'analysis-polar');
   await enterQuestion(page, 'Plan a trip');
