@@ -1,3 +1,4 @@
+import { getItem } from '../domain/array';
 import type { MoonFactors } from '../domain/timing/moon-factors';
 import type { Quality } from '../domain/timing/quality';
 import type { ScoredSegment, ScoreFactor, Signal } from '../domain/timing/score';
@@ -58,18 +59,19 @@ function createQualityRow(label: string, quality: Quality): FactorRow {
   return { label, value: t(`factors.qualities.${quality}`), color: QUALITY_TONES[quality] };
 }
 
+export function getTarabalaLabel(tara: number): string {
+  const meaning = getItem(t('factors.taraMeanings', { returnObjects: true }), tara - 1);
+  return t('factors.tarabala', { meaning, name: getTaraName(tara) });
+}
+
+export function getChandrabalaLabel(house: number): string {
+  return t('factors.chandrabala', { house: formatOrdinal(house) });
+}
+
 /** Moon factors carry a quality instead of points. */
 export function listMoonRows({ tarabala, chandrabala }: MoonFactors): FactorRow[] {
   return [
-    tarabala &&
-      createQualityRow(
-        t('factors.tarabala', { name: getTaraName(tarabala.tara) }),
-        tarabala.quality,
-      ),
-    chandrabala &&
-      createQualityRow(
-        t('factors.chandrabala', { house: formatOrdinal(chandrabala.house) }),
-        chandrabala.quality,
-      ),
+    tarabala && createQualityRow(getTarabalaLabel(tarabala.tara), tarabala.quality),
+    chandrabala && createQualityRow(getChandrabalaLabel(chandrabala.house), chandrabala.quality),
   ].filter((row) => row !== null);
 }

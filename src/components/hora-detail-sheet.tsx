@@ -4,10 +4,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
+import { getItem } from '../domain/array';
 import { intersectIntervals, type Interval } from '../domain/time/instant';
 import type { Category } from '../domain/timing/category';
 import { selectEventSegment } from '../domain/timing/event-segment';
-import { hasCaution } from '../domain/timing/score';
+import { hasCaution, isRecommendable } from '../domain/timing/score';
 import type { ScoredHora } from '../domain/timing/scored-hora';
 import { joinDetails } from '../i18n/format';
 import { t } from '../i18n/i18n';
@@ -22,9 +23,9 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { FactorGlossaryLinks } from './factor-sheet';
 import { GuidanceNote } from './guidance-note';
+import { HoraActions } from './hora-actions';
 import { NextSupportiveBanner } from './next-supportive-banner';
 import { SegmentFactors } from './segment-factors';
-import { SuggestedActions } from './suggested-actions';
 
 interface HoraDetailSheetProps {
   hora: ScoredHora;
@@ -44,7 +45,9 @@ export function HoraDetailSheet({
   const navigation = useNavigation();
   const { formatDate, formatTimeRange } = useTimeFormatter();
   const eventSegment = selectEventSegment(hora.segments, useAtomValue(currentMinuteAtom));
-  const cautionSegment = hora.segments.find(hasCaution);
+  const lastSegment = getItem(hora.segments, hora.segments.length - 1);
+  const needsLaterWindow =
+    eventSegment === null || (hora.segments.some(hasCaution) && !isRecommendable(lastSegment));
 
   function addEvent({ start, end }: Interval): void {
     onClose();
@@ -66,13 +69,9 @@ export function HoraDetailSheet({
           <Text>{t(`horas.${hora.lord}.summary`)}</Text>
         </Column>
       </Row>
-      <SuggestedActions segments={hora.segments} />
-      {(cautionSegment || !eventSegment) && (
-        <NextSupportiveBanner
-          after={(cautionSegment ?? hora).end}
-          category={category}
-          onPlan={addEvent}
-        />
+      <HoraActions hora={hora} />
+      {needsLaterWindow && (
+        <NextSupportiveBanner after={hora.end} category={category} onPlan={addEvent} />
       )}
       {hora.segments.length > 1 && (
         <Text variant="caption" color="textSecondary">

@@ -1,4 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
+import Moon from 'lucide-react-native/icons/moon';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +11,10 @@ import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
-import { GlossaryTerm, type Term } from './glossary-term';
+import { GlossaryTerm } from './glossary-term';
 import { SIGNAL_ICONS } from './signal-badge';
+
+const FACTOR_ICONS = { tarabala: Star, chandrabala: Moon, chandrashtama: MoonStar };
 
 export function DayRatingRow({ signal }: { signal: Signal }): ReactElement {
   return (
@@ -22,35 +26,38 @@ export function DayRatingRow({ signal }: { signal: Signal }): ReactElement {
 }
 
 interface MoonFactorRowProps {
-  term: Term;
+  term: keyof typeof FACTOR_ICONS;
   tone: Signal;
+  title: string;
   summary: string;
-  detail: string;
-  icon?: LucideIcon;
+  factorLabel?: string;
 }
 
 export function MoonFactorRow({
   term,
   tone,
+  title,
   summary,
-  detail,
-  icon = SIGNAL_ICONS[tone],
+  factorLabel,
 }: MoonFactorRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <GlossaryTerm
       term={term}
-      accessibilityLabel={`${summary} ${detail}`}
+      accessibilityLabel={[`${title}.`, summary, factorLabel].filter(Boolean).join(' ')}
       style={[styles.row, styles.factor]}
     >
       <View style={[styles.icon, { backgroundColor: colors[`${tone}Background`] }]}>
-        <Icon source={icon} color={tone} />
+        <Icon source={FACTOR_ICONS[term]} color={tone} />
       </View>
       <Column isFlexible gap="xs">
+        <Text variant="labelStrong">{title}</Text>
         <Text>{summary}</Text>
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
+        {factorLabel !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {factorLabel}
+          </Text>
+        )}
       </Column>
     </GlossaryTerm>
   );

@@ -1,5 +1,4 @@
 import { useAtomValue } from 'jotai';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement } from 'react';
 
 import { getItem } from '../domain/array';
@@ -8,13 +7,12 @@ import type { Instant } from '../domain/time/instant';
 import type { Almanac } from '../domain/timing/almanac';
 import type { Quality } from '../domain/timing/quality';
 import type { Signal } from '../domain/timing/score';
-import { formatCivilDate, formatOrdinal, joinDetails } from '../i18n/format';
+import { formatCivilDate } from '../i18n/format';
 import { t } from '../i18n/i18n';
-import { getTaraName } from '../i18n/names';
 import { todayAtom } from '../state/location';
 import { ListCard } from '../ui/card';
 import { Section } from '../ui/section';
-import { QUALITY_TONES } from './factor-rows';
+import { getChandrabalaLabel, getTarabalaLabel, QUALITY_TONES } from './factor-rows';
 import { DayRatingRow, MoonFactorRow } from './moon-today-rows';
 import { OmittedMoonFactorsBanner } from './omitted-moon-factors-banner';
 import { useAlmanacTime } from './use-almanac-time';
@@ -34,12 +32,15 @@ export function MoonToday({ date, almanac, dayRating }: MoonTodayProps): ReactEl
       ? t('almanac.moon.titleToday')
       : t('almanac.moon.titleOnDate', { date: formatCivilDate(date, 'dayAndMonth') });
 
-  function describeFactor(name: string, quality: Quality, end: Instant): string {
-    return joinDetails([
-      t(`factors.qualities.${quality}`),
-      name,
-      t('almanac.until', { time: formatTime(end) }),
-    ]);
+  /** The first of entries is in force until its end. A later one starts at its predecessor's end. */
+  function describePeriod(entries: { quality: Quality; end: Instant }[], index: number): string {
+    const quality = t(`factors.qualities.${getItem(entries, index).quality}`);
+    return index === 0
+      ? t('almanac.moon.qualityUntil', { quality, time: formatTime(getItem(entries, 0).end) })
+      : t('almanac.moon.qualityFrom', {
+          quality,
+          time: formatTime(getItem(entries, index - 1).end),
+        });
   }
 
   return (
@@ -47,39 +48,32 @@ export function MoonToday({ date, almanac, dayRating }: MoonTodayProps): ReactEl
       {chandrabala.length > 0 && (
         <ListCard>
           {dayRating && <DayRatingRow signal={dayRating} />}
-          {tarabala.map(({ tara, quality, end }) => (
+          {tarabala.map(({ tara, quality }, index) => (
             <MoonFactorRow
               key={tara}
               term="tarabala"
               tone={QUALITY_TONES[quality]}
+              title={describePeriod(tarabala, index)}
               summary={getItem(t('almanac.moon.taras', { returnObjects: true }), tara - 1)}
-              detail={describeFactor(
-                t('almanac.moon.tarabala', { name: getTaraName(tara) }),
-                quality,
-                end,
-              )}
+              factorLabel={getTarabalaLabel(tara)}
             />
           ))}
-          {chandrabala.map(({ house, quality, end }) => (
+          {chandrabala.map(({ house, quality }, index) => (
             <MoonFactorRow
               key={house}
               term="chandrabala"
               tone={QUALITY_TONES[quality]}
+              title={describePeriod(chandrabala, index)}
               summary={getItem(t('almanac.moon.houses', { returnObjects: true }), house - 1)}
-              detail={describeFactor(
-                t('almanac.moon.chandrabala', { house: formatOrdinal(house) }),
-                quality,
-                end,
-              )}
+              factorLabel={getChandrabalaLabel(house)}
             />
           ))}
           {chandrashtama && (
             <MoonFactorRow
               term="chandrashtama"
               tone="care"
-              icon={MoonStar}
-              summary={t('almanac.moon.chandrashtama')}
-              detail={t('almanac.moon.chandrashtamaTimes', {
+              title={t('almanac.moon.chandrashtama')}
+              summary={t('almanac.moon.chandrashtamaTimes', {
                 start: formatTime(chandrashtama.start),
                 end: formatTime(chandrashtama.end),
               })}

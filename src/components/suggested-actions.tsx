@@ -2,7 +2,6 @@ import Sparkle from 'lucide-react-native/icons/sparkle';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getItem } from '../domain/array';
 import { hasCaution, type ScoredSegment } from '../domain/timing/score';
 import { t } from '../i18n/i18n';
 import { Icon } from '../ui/icon';
@@ -10,15 +9,11 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 
-/** Lists what suits segments, which belong to one hora. A caution rules out new beginnings. */
-export function SuggestedActions({ segments }: { segments: ScoredSegment[] }): ReactElement {
-  const { horaLord } = getItem(segments, 0);
-  const actions = t(
-    `horas.${horaLord}.${segments.some(hasCaution) ? 'ongoingActions' : 'actions'}`,
-    {
-      returnObjects: true,
-    },
-  );
+/** Lists what suits segment. With a caution, the actions only continue existing work. */
+export function SuggestedActions({ segment }: { segment: ScoredSegment }): ReactElement {
+  const { horaLord } = segment;
+  const actionsKey = hasCaution(segment) ? 'ongoingActions' : 'actions';
+  const actions = t(`horas.${horaLord}.${actionsKey}`, { returnObjects: true });
   return (
     <Row role="list" aria-label={t('horas.suggestedActions')} isWrapping style={styles.actions}>
       {actions.map((action) => (

@@ -53,6 +53,11 @@ export function hasCaution({ inauspiciousPeriod, signal }: ScoredSegment): boole
   return inauspiciousPeriod !== null || signal === 'care';
 }
 
+/** Returns whether segment is rated supportive and lies outside the inauspicious periods. */
+export function isRecommendable({ inauspiciousPeriod, signal }: ScoredSegment): boolean {
+  return inauspiciousPeriod === null && signal === 'supportive';
+}
+
 function listFactors(
   { start, horaLord, dayLord, choghadiya }: Segment,
   natal: NatalContext,

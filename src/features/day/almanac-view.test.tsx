@@ -92,7 +92,19 @@ describe('Moon factors', () => {
   it('shows the tarabala of Uttara Bhadrapada', async () => {
     await openAlmanac();
 
-    expect(screen.getByText(/^Low · Naidhana tara/)).toBeOnTheScreen();
+    expect(screen.getByText('Star of closure (Naidhana tara)')).toBeOnTheScreen();
+  });
+
+  it('gives the end of a factor that is in force at sunrise', async () => {
+    await openAlmanac();
+
+    expect(screen.getByLabelText(/Naidhana tara/)).toHaveAccessibleName(/^Low until 11:19 pm/);
+  });
+
+  it('gives the start of a factor that begins after sunrise', async () => {
+    await openAlmanac();
+
+    expect(screen.getByLabelText(/Mitra tara/)).toHaveAccessibleName(/^Good from 11:19 pm/);
   });
 
   it('shows the start and end of Chandrashtama while the Moon is in Cancer', async () => {
@@ -106,7 +118,7 @@ describe('Moon factors', () => {
   it('shows only chandrabala without a birth time', async () => {
     await openAlmanac({ profile: buildProfileWithoutTime('1990-05-14') });
 
-    expect(screen.getByText(/ tara · | from yours · /)).toHaveTextContent(/Moon 4th from yours/);
+    expect(screen.getByText(/ tara\)| from yours /)).toHaveTextContent(/Moon 4th from yours/);
   });
 
   it('asks for a birth time when the natal Moon sign is uncertain', async () => {

@@ -25,11 +25,13 @@ describe('month planner', () => {
     expect(screen.getByLabelText('Thursday, 14 January, Today, With care')).toBeOnTheScreen();
   });
 
-  it('marks the new and the full Moon on their local dates', async () => {
+  it.each([
+    ['New Moon', /^Friday, 8 January/],
+    ['Full Moon', /^Friday, 22 January/],
+  ])('marks the %s on its local date', async (phaseName, expectedDate) => {
     await openPlanner();
 
-    expect(screen.getByLabelText(/, New Moon$/)).toHaveAccessibleName(/^Friday, 8 January/);
-    expect(screen.getByLabelText(/, Full Moon$/)).toHaveAccessibleName(/^Friday, 22 January/);
+    expect(screen.getByLabelText(new RegExp(`, ${phaseName}$`))).toHaveAccessibleName(expectedDate);
   });
 
   it('counts the events of a local date', async () => {

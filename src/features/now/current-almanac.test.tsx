@@ -25,7 +25,7 @@ describe('the almanac on Now', () => {
   it('shows the current chandrabala', async () => {
     await renderApp();
 
-    expect(screen.getByText(/^Low · Moon 4th from yours/)).toBeOnTheScreen();
+    expect(screen.getByText('Moon 4th from yours (chandrabala)')).toBeOnTheScreen();
   });
 
   it('announces a Chandrashtama that starts later today', async () => {

@@ -29,7 +29,7 @@ export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming
           <Text color="textSecondary">{outlook}</Text>
         </Column>
       </Column>
-      <SuggestedActions segments={[segment]} />
+      <SuggestedActions segment={segment} />
       {sheet.isOpen && <FactorSheet segment={segment} onClose={sheet.close} />}
     </Column>
   );

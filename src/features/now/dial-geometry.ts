@@ -24,7 +24,11 @@ export function getDialPoint(day: VedicDay, instant: Instant, radius: number): P
 /** Returns the SVG path along the ring from start to end, inset to leave a gap at each side. */
 export function createArcPath(day: VedicDay, start: Instant, end: Instant): string {
   const { ring } = DIAL_RADII;
-  const from = getPointOnCircle(DIAL_CENTER, ring, getDialAngle(day, start) + ARC_INSET_DEGREES);
-  const to = getPointOnCircle(DIAL_CENTER, ring, getDialAngle(day, end) - ARC_INSET_DEGREES);
-  return `M${from.x} ${from.y}A${ring} ${ring} 0 0 1 ${to.x} ${to.y}`;
+  const startPoint = getPointOnCircle(
+    DIAL_CENTER,
+    ring,
+    getDialAngle(day, start) + ARC_INSET_DEGREES,
+  );
+  const endPoint = getPointOnCircle(DIAL_CENTER, ring, getDialAngle(day, end) - ARC_INSET_DEGREES);
+  return `M${startPoint.x} ${startPoint.y}A${ring} ${ring} 0 0 1 ${endPoint.x} ${endPoint.y}`;
 }

@@ -7,7 +7,7 @@ import { MS_PER_DAY } from '../../domain/time/instant';
 import { type ScoredHora, scoreHoras } from '../../domain/timing/scored-hora';
 import { listVedicDays } from '../../domain/timing/vedic-day';
 import { t } from '../../i18n/i18n';
-import { currentTimingAtom, timingContextAtom } from '../../state/timing';
+import { currentTimingAtom, currentVedicDayAtom, timingContextAtom } from '../../state/timing';
 import { ListCard } from '../../ui/card';
 import { Section } from '../../ui/section';
 
@@ -27,6 +27,7 @@ const nextHorasAtom = atom((get): ScoredHora[] => {
 
 export function NextHoras(): ReactElement | null {
   const horas = useAtomValue(nextHorasAtom);
+  const abhijit = useAtomValue(currentVedicDayAtom)?.abhijit;
   const [selectedHora, setSelectedHora] = useState<ScoredHora | null>(null);
   if (horas.length === 0) {
     return null;
@@ -39,7 +40,11 @@ export function NextHoras(): ReactElement | null {
         ))}
       </ListCard>
       {selectedHora && (
-        <HoraDetailSheet hora={selectedHora} onClose={() => setSelectedHora(null)} />
+        <HoraDetailSheet
+          hora={selectedHora}
+          abhijit={abhijit}
+          onClose={() => setSelectedHora(null)}
+        />
       )}
     </Section>
   );

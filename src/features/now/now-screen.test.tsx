@@ -52,6 +52,14 @@ describe('guidance', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  it('shows Abhijit in the detail of an upcoming hora that overlaps it', async () => {
+    const { user } = await renderApp({ now: '2027-01-14T11:00:00+05:30' });
+
+    await pressButton(user, /^Moon, 11:48 am/);
+
+    expect(screen.getByText(/^Abhijit, the favoured midday window/)).toBeOnTheScreen();
+  });
+
   it('opens the detail of an upcoming hora', async () => {
     const { user } = await renderApp();
 

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { containsInstant, type Instant } from '../../domain/time/instant';
-import type { ScoredSegment } from '../../domain/timing/score';
+import { isRecommendable } from '../../domain/timing/score';
 import { findNextSupportiveWindow } from '../../domain/timing/windows';
 import { t } from '../../i18n/i18n';
 import { todayAtom } from '../../state/location';
@@ -9,10 +9,6 @@ import { settingsAtom } from '../../state/settings';
 import { timeFormatterAtom } from '../../state/time-formatter';
 import { currentTimingAtom, timingContextAtom } from '../../state/timing';
 import { upcomingSegmentsAtom } from './upcoming-segments';
-
-function isRecommendable({ signal, inauspiciousPeriod }: ScoredSegment): boolean {
-  return signal === 'supportive' && inauspiciousPeriod === null;
-}
 
 /** The sentence under the headline: when the current signal ends, and the next supportive time. */
 export const outlookAtom = atom((get): string | null => {
@@ -34,8 +30,10 @@ export const outlookAtom = atom((get): string | null => {
       return t('now.outlook.noSupportive');
     }
     const skipsSupportiveSegment = get(upcomingSegmentsAtom).some(
-      (upcoming) =>
-        isRecommendable(upcoming) && upcoming.start >= after && upcoming.end <= nextWindow.start,
+      (upcomingSegment) =>
+        isRecommendable(upcomingSegment) &&
+        upcomingSegment.start >= after &&
+        upcomingSegment.end <= nextWindow.start,
     );
     return t(
       skipsSupportiveSegment
@@ -52,14 +50,14 @@ export const outlookAtom = atom((get): string | null => {
     return `${t('now.outlook.periodEnds', { time: formatTime(period.end) })} ${describeNextWindow(period.end)}`;
   }
 
-  const firstUnsupportive = get(upcomingSegmentsAtom).find(
-    (upcoming) => !isRecommendable(upcoming),
+  const firstExcludedSegment = get(upcomingSegmentsAtom).find(
+    (upcomingSegment) => !isRecommendable(upcomingSegment),
   );
-  if (segment.signal !== 'supportive' || !firstUnsupportive) {
+  if (segment.signal !== 'supportive' || !firstExcludedSegment) {
     return describeNextWindow(segment.end);
   }
 
-  const { start, inauspiciousPeriod } = firstUnsupportive;
+  const { start, inauspiciousPeriod } = firstExcludedSegment;
   const time = formatTime(start);
   const deadline = inauspiciousPeriod
     ? t('now.outlook.beginBefore', {

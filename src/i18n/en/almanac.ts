@@ -77,8 +77,8 @@ export const almanac = {
     titleToday: 'Your Moon today',
     titleOnDate: 'Your Moon on {{date}}',
     dayRating: 'Your day, at noon',
-    tarabala: '{{name}} tara',
-    chandrabala: 'Moon {{house}} from yours',
+    qualityUntil: '{{quality}} until {{time}}',
+    qualityFrom: '{{quality}} from {{time}}',
     taras: [
       'Things may feel more personal than usual, so look after your own needs first.',
       'Effort tends to bear fruit. Put it into something that you want to grow.',

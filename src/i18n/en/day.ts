@@ -21,6 +21,8 @@ export const day = {
     ended: 'This hour has passed.',
     usesFirstHalf: 'The event will start in the first half.',
     usesSecondHalf: 'The event will start in the second half.',
+    firstHalf: '{{rating}} until {{time}}',
+    secondHalf: '{{rating}} from {{time}}',
     halves: 'Rated in two halves, as the choghadiya changes.',
     abhijit: 'Abhijit, the favoured midday window, is {{times}}. It adds no points.',
     nextSupportive: 'Next supportive time',

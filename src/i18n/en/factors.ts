@@ -11,7 +11,19 @@ export const factors = {
   dayLordFriendly: '{{planet}}, the day lord, is friendly',
   total: 'Score',
   scale: 'Supportive from {{supportive}}, with care at {{care}} or less, and neutral in between.',
-  tarabala: 'Your star of the day: {{name}} (tarabala)',
+  tarabala: '{{meaning}} ({{name}} tara)',
+  /** In tara order. */
+  taraMeanings: [
+    'Birth star',
+    'Star of plenty',
+    'Star of caution',
+    'Star of well-being',
+    'Star of resistance',
+    'Star of achievement',
+    'Star of closure',
+    'Star of friendship',
+    'Star of goodwill',
+  ],
   chandrabala: 'Moon {{house}} from yours (chandrabala)',
   qualities: { good: 'Good', neutral: 'Neutral', bad: 'Low' },
   inauspiciousMessage:
