@@ -33,7 +33,7 @@ test('returning to today scrolls to the current row', async ({ page }) => {
 });
 
 test.describe('in a short window', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+  test.use({ viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } });
 
   test('the third hora after the current one is visible', async ({ page }) => {
     await expect(page.getByRole('button', { name: /^Mercury, 12:44\sam/ })).toBeInViewport({
