@@ -2,10 +2,12 @@ import { computeSiderealLongitude, isRetrograde } from './astronomy/ephemeris';
 import { type Planet, PLANETS } from './astronomy/planet';
 import { type BirthDetails, getBirthInstant } from './chart/birth-details';
 import {
+  type AlternativeSadeSati,
   listAlternativeMahadashaLords,
-  listAlternativeMoonSigns,
+  listAlternativeSadeSatis,
 } from './chart/birth-time-uncertainty';
 import { type ActiveDasha, computeMahadashas, findActiveDasha } from './chart/dasha';
+import { isMarkedRetrograde } from './chart/placements';
 import { computeSadeSati, type SadeSatiState } from './chart/sade-sati';
 import { getSign } from './chart/zodiac';
 import type { Location } from './location';
@@ -21,8 +23,6 @@ export interface Transit {
 }
 
 export interface PastEventReport extends ActiveDasha {
-  instant: Instant;
-  birthInstant: Instant;
   /** true when the birth time is unknown. Only then can there be alternatives. */
   isApproximate: boolean;
   alternativeMahadashaLords: Planet[];
@@ -32,15 +32,17 @@ export interface PastEventReport extends ActiveDasha {
   transits: Transit[];
   sadeSati: SadeSatiState;
   /** The state for each other sign that the natal Moon could have. */
-  alternativeSadeSatis: { moonSign: number; state: SadeSatiState }[];
+  alternativeSadeSatis: AlternativeSadeSati[];
 }
 
 function computeTransit(planet: Planet, instant: Instant): Transit {
-  const isLunarNode = planet === 'rahu' || planet === 'ketu';
   return {
     planet,
     sign: getSign(computeSiderealLongitude(planet, instant)),
-    isTemporarilyRetrograde: !isLunarNode && isRetrograde(planet, instant),
+    isTemporarilyRetrograde: isMarkedRetrograde({
+      planet,
+      isRetrograde: isRetrograde(planet, instant),
+    }),
   };
 }
 
@@ -54,16 +56,11 @@ export function computePastEventReport(
   const moonLongitude = computeSiderealLongitude('moon', birthInstant);
   return {
     ...findActiveDasha(computeMahadashas(birthInstant, moonLongitude), instant),
-    instant,
-    birthInstant,
     isApproximate: birth.time === null,
     alternativeMahadashaLords: listAlternativeMahadashaLords(birth, instant),
     hora: findHora(instant, location),
     transits: PLANETS.map((planet) => computeTransit(planet, instant)),
     sadeSati: computeSadeSati(getSign(moonLongitude), instant),
-    alternativeSadeSatis: listAlternativeMoonSigns(birth).map((moonSign) => ({
-      moonSign,
-      state: computeSadeSati(moonSign, instant),
-    })),
+    alternativeSadeSatis: listAlternativeSadeSatis(birth, instant),
   };
 }

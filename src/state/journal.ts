@@ -1,6 +1,7 @@
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
+import type { Database } from '../database/database';
 import { deleteJournalDraft } from '../database/journal-drafts';
 import {
   getJournalEntry,
@@ -24,6 +25,21 @@ interface NewJournalEntry {
   draftKey?: string;
 }
 
+/** Runs writeEntry and deletes the draft that has draftKey, in one transaction. */
+export const commitEntryChangeAtom = atom(
+  null,
+  (get, set, draftKey: string | undefined, writeEntry: (database: Database) => void) => {
+    get(databaseAtom).transaction((transaction) => {
+      writeEntry(transaction);
+      if (draftKey !== undefined) {
+        deleteJournalDraft(transaction, draftKey);
+      }
+    });
+    set(refreshTableAtom, 'journalEntries');
+    set(refreshTableAtom, 'journalDrafts');
+  },
+);
+
 /** Stores an entry with its tags, which are never computed again. */
 export const addJournalEntryAtom = atom(
   null,
@@ -43,14 +59,7 @@ export const addJournalEntryAtom = atom(
       updatedAt: now,
     };
 
-    get(databaseAtom).transaction((transaction) => {
-      insertJournalEntry(transaction, entry);
-      if (draftKey !== undefined) {
-        deleteJournalDraft(transaction, draftKey);
-      }
-    });
-    set(refreshTableAtom, 'journalEntries');
-    set(refreshTableAtom, 'journalDrafts');
+    set(commitEntryChangeAtom, draftKey, (database) => insertJournalEntry(database, entry));
   },
 );
 

@@ -34,6 +34,7 @@ describe('acceptance check 5: Antardasha lengths', () => {
 
       const mahadasha = screen.getByRole('button', { name: /^Mars Mahadasha/ });
       const antardashas = screen.getAllByRole('listitem');
+      expect(antardashas).toHaveLength(9);
       expect(countDays(mahadasha)).toBe(expectedDayCount);
       expect(antardashas.reduce((sum, row) => sum + countDays(row), 0)).toBe(expectedDayCount);
     },

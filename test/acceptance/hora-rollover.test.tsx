@@ -6,9 +6,10 @@ import { renderApp } from '../support/render-app';
 const TEN_SECONDS_BEFORE_HORA_END = '2027-01-14T09:04:38Z';
 
 describe('acceptance check 3: hora rollover', () => {
-  it('shows ten seconds left of the current hora', async () => {
+  it('shows ten seconds remaining in the Jupiter hora', async () => {
     await renderApp({ now: TEN_SECONDS_BEFORE_HORA_END });
 
+    expect(screen.getByRole('heading', { name: 'Jupiter' })).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent('00:10 left');
   });
 

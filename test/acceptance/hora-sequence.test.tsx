@@ -23,13 +23,14 @@ describe('acceptance check 2: hora sequence', () => {
     expect(listHoraLabels()).toHaveLength(24);
   });
 
-  it('ends the last hora at the next sunrise', async () => {
+  it('ends the last hora at Monday’s sunrise', async () => {
     await openSunday();
     const lastSundayHora = listHoraLabels()[23];
 
     await fireSwipe('day-swipe', -200);
 
     expect(lastSundayHora).toContain('– 7:10 am');
+    expect(listHoraLabels()[0]).toMatch(/^Moon, 7:10\sam/);
     expect(screen.getByText(/^Daytime · 7:10 am/)).toBeOnTheScreen();
   });
 });

@@ -11,6 +11,7 @@ describe('acceptance check 12: location fallback', () => {
     await renderApp(NO_LOCATION);
 
     expect(screen.getByRole('heading', { name: 'Where are you now?' })).toBeOnTheScreen();
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
   });
 
   it('shows the clock once a city is picked', async () => {

@@ -4,13 +4,19 @@ import type { ClockTime } from '../time/civil-date';
 import type { Instant } from '../time/instant';
 import { type BirthDetails, getBirthInstant } from './birth-details';
 import { computeMahadashas, findActiveDasha, listDashaLordsFrom } from './dasha';
+import { computeSadeSati, type SadeSatiState } from './sade-sati';
 import { getSign } from './zodiac';
+
+export interface AlternativeSadeSati {
+  moonSign: number;
+  state: SadeSatiState;
+}
 
 const EARLIEST_TIME: ClockTime = '00:00';
 const LATEST_TIME: ClockTime = '23:59';
 
-function computeMoonSign(birth: BirthDetails): number {
-  return getSign(computeSiderealLongitude('moon', getBirthInstant(birth)));
+function computeNatalSign(birth: BirthDetails, planet: Planet): number {
+  return getSign(computeSiderealLongitude(planet, getBirthInstant(birth)));
 }
 
 function computeMahadashaLord(birth: BirthDetails, instant: Instant): Planet {
@@ -20,17 +26,32 @@ function computeMahadashaLord(birth: BirthDetails, instant: Instant): Planet {
 }
 
 /**
- * Returns the Moon's signs during the birth date, except its sign at noon. Empty when the birth
+ * Returns the signs of planet during the birth date, except its sign at noon. Empty when the birth
  * time is known.
  */
-export function listAlternativeMoonSigns(birth: BirthDetails): number[] {
+export function listAlternativeSigns(birth: BirthDetails, planet: Planet): number[] {
   if (birth.time !== null) {
     return [];
   }
-  const noonSign = computeMoonSign(birth);
+  const noonSign = computeNatalSign(birth, planet);
   return [EARLIEST_TIME, LATEST_TIME]
-    .map((time) => computeMoonSign({ ...birth, time }))
+    .map((time) => computeNatalSign({ ...birth, time }, planet))
     .filter((sign) => sign !== noonSign);
+}
+
+export function listAlternativeMoonSigns(birth: BirthDetails): number[] {
+  return listAlternativeSigns(birth, 'moon');
+}
+
+/** Returns the Sade Sati state at instant for each sign of listAlternativeMoonSigns(birth). */
+export function listAlternativeSadeSatis(
+  birth: BirthDetails,
+  instant: Instant,
+): AlternativeSadeSati[] {
+  return listAlternativeMoonSigns(birth).map((moonSign) => ({
+    moonSign,
+    state: computeSadeSati(moonSign, instant),
+  }));
 }
 
 /**

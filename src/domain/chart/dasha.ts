@@ -43,7 +43,7 @@ export const MAHADASHA_YEARS: Record<Planet, number> = {
 
 const CYCLE_YEARS = 120;
 /** A multiple of CYCLE_YEARS, so every period lasts a whole number of milliseconds. */
-const MS_PER_YEAR = 365.25 * MS_PER_DAY;
+export const MS_PER_YEAR = 365.25 * MS_PER_DAY;
 const MS_PER_CYCLE = CYCLE_YEARS * MS_PER_YEAR;
 
 /** Returns the nine lords in Vimshottari order, starting with firstLord. */

@@ -1,6 +1,6 @@
-import { type Instant, type Interval, MS_PER_DAY } from '../time/instant';
+import type { Instant, Interval } from '../time/instant';
+import { MS_PER_YEAR } from './dasha';
 
-const MS_PER_YEAR = 365.25 * MS_PER_DAY;
 const LIFETIME_YEARS = 100;
 const MONTHS_PER_YEAR = 12;
 const DASHA_DAYS_PER_MONTH = 30;

@@ -15,6 +15,9 @@ export function listPlacementsInSign(chart: NatalChart, sign: number): Placement
 }
 
 /** The mean nodes are always retrograde, so charts leave them unmarked. */
-export function isMarkedRetrograde({ planet, isRetrograde }: Placement): boolean {
+export function isMarkedRetrograde({
+  planet,
+  isRetrograde,
+}: Pick<Placement, 'planet' | 'isRetrograde'>): boolean {
   return isRetrograde && planet !== 'rahu' && planet !== 'ketu';
 }

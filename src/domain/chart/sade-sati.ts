@@ -125,3 +125,8 @@ export function computeSadeSati(moonSign: number, instant: Instant): SadeSatiSta
     nextStart: cycles.find((cycle) => instant < cycle.start)?.start ?? null,
   };
 }
+
+/** Returns the phase of an active state, or the status of any other. */
+export function getPhaseOrStatus(state: SadeSatiState): SadeSatiPhase | 'paused' | 'inactive' {
+  return state.isActive ? state.phase : state.status;
+}

@@ -23,6 +23,12 @@ describe('current chapter', () => {
     expect(screen.getByText(/Use it on problems, not on people\.$/)).toBeOnTheScreen();
   });
 
+  it('marks a Mahadasha that began before birth', async () => {
+    await renderChapters({ now: '2000-01-01T12:00:00+05:30' });
+
+    expect(screen.getByText('Before birth – 2 Dec 2006')).toBeOnTheScreen();
+  });
+
   it('moves to the next Antardasha when the current one has ended', async () => {
     const { advanceTime } = await renderChapters({ now: '2027-05-30T12:00:00+05:30' });
 

@@ -1,13 +1,19 @@
 import { atom } from 'jotai';
 
+import { listAlternativeSadeSatis } from '../../domain/chart/birth-time-uncertainty';
 import { getCycleAt } from '../../domain/chart/dasha';
 import { getLifetime } from '../../domain/chart/lifetime';
 import { computeSadeSati, listSadeSatiCycles } from '../../domain/chart/sade-sati';
 import { SATURN_STAYS } from '../../domain/chart/saturn-stays';
 import { containsInstant, MS_PER_DAY } from '../../domain/time/instant';
 import { currentMinuteAtom } from '../../state/clock';
-import { alternativeMoonSignsAtom, moonSignAtom } from '../../state/moon-sign';
-import { currentAntardashaAtom, natalChartAtom, natalContextAtom } from '../../state/profile';
+import { moonSignAtom } from '../../state/moon-sign';
+import {
+  currentAntardashaAtom,
+  natalChartAtom,
+  natalContextAtom,
+  profileAtom,
+} from '../../state/profile';
 
 /**
  * The current time at the resolution that these screens show. It advances once a day, at each new
@@ -38,10 +44,7 @@ export const sadeSatiAtom = atom((get) =>
 );
 
 export const alternativeSadeSatiAtom = atom((get) =>
-  get(alternativeMoonSignsAtom).map((moonSign) => ({
-    moonSign,
-    state: computeSadeSati(moonSign, get(coarseInstantAtom)),
-  })),
+  listAlternativeSadeSatis(get(profileAtom).birth, get(coarseInstantAtom)),
 );
 
 export const sadeSatiCyclesAtom = atom((get) =>

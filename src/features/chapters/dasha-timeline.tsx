@@ -62,7 +62,7 @@ export function DashaTimeline(): ReactElement {
       <View accessible role="img" aria-label={description} style={styles.timeline}>
         <NowMarker cycle={cycle} />
         <View>
-          <IntervalBar segments={segments} height={40} radius={7} />
+          <IntervalBar segments={segments} height={36} radius={7} />
           <Row style={StyleSheet.absoluteFill}>
             {mahadashas.map(({ lord }) => (
               <View key={lord} style={[styles.glyph, { flex: MAHADASHA_YEARS[lord] }]}>
@@ -114,7 +114,7 @@ function YearLabels({ cycle }: { cycle: Interval }): ReactElement {
 
 const styles = StyleSheet.create({
   // The marker overlaps the heading's touch target, which must keep receiving touches.
-  timeline: { marginTop: -SPACING.sm, pointerEvents: 'none' },
+  timeline: { marginTop: -SPACING.md, pointerEvents: 'none' },
   marker: { width: MARKER_WIDTH, marginLeft: -MARKER_WIDTH / 2, alignItems: 'center' },
   tick: { width: 2, height: 6, borderRadius: 1 },
   glyph: { alignItems: 'center' },

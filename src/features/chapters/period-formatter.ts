@@ -1,8 +1,8 @@
 import { atom, useAtomValue } from 'jotai';
 
+import { formatDashaRange, formatDateRange } from '../../components/format-period';
 import { computeAge, computeDashaLength } from '../../domain/chart/lifetime';
 import type { Interval } from '../../domain/time/instant';
-import { type DateStyle, joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { hasBirthTimeAtom } from '../../state/profile';
 import { timeFormatterAtom } from '../../state/time-formatter';
@@ -29,21 +29,9 @@ interface PeriodFormatter {
 }
 
 const periodFormatterAtom = atom((get): PeriodFormatter => {
-  const { formatDate } = get(timeFormatterAtom);
+  const formatter = get(timeFormatterAtom);
   const hasBirthTime = get(hasBirthTimeAtom);
   const birthInstant = get(birthInstantAtom);
-
-  function formatRange({ start, end }: Interval, style: DateStyle): string {
-    const startText = formatDate(start, style);
-    const endText = formatDate(end, style);
-    return startText === endText ? startText : `${startText} – ${endText}`;
-  }
-
-  function formatDashaRange(interval: Interval): string {
-    return hasBirthTime
-      ? formatRange(interval, 'short')
-      : joinDetails([formatRange(interval, 'year'), t('chapters.approximate.label')]);
-  }
 
   function formatAgeRange({ start, end }: Interval): string {
     const startAge = computeAge(birthInstant, start);
@@ -55,8 +43,8 @@ const periodFormatterAtom = atom((get): PeriodFormatter => {
   }
 
   return {
-    formatDateRange: (interval) => formatRange(interval, 'short'),
-    formatDashaRange,
+    formatDateRange: (interval) => formatDateRange(interval, 'short', formatter),
+    formatDashaRange: (interval) => formatDashaRange(interval, hasBirthTime, formatter),
     formatAgeRange,
   };
 });

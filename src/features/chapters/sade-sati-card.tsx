@@ -3,16 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { SadeSatiState } from '../../domain/chart/sade-sati';
+import { SadeSatiStatusCard } from '../../components/sade-sati-status-card';
+import { getPhaseOrStatus, type SadeSatiState } from '../../domain/chart/sade-sati';
 import { t } from '../../i18n/i18n';
 import { getSignName } from '../../i18n/names';
 import { useTimeFormatter } from '../../state/time-formatter';
-import { Badge } from '../../ui/badge';
-import { Banner } from '../../ui/banner';
-import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { PlanetAvatar } from '../../ui/planet-glyph';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import {
@@ -51,28 +48,13 @@ export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
   const status = t(`sadeSati.statuses.${state.status}`);
   const phaseTitle = state.phase && t(`sadeSati.phases.${state.phase}.title`);
   const alternatives = useAtomValue(alternativeSadeSatiAtom).map((alternative) =>
-    t(
-      `sadeSati.alternatives.${alternative.state.isActive ? alternative.state.phase : alternative.state.status}`,
-      {
-        sign: getSignName(alternative.moonSign),
-      },
-    ),
+    t(`sadeSati.alternatives.${getPhaseOrStatus(alternative.state)}`, {
+      sign: getSignName(alternative.moonSign),
+    }),
   );
 
   const card = (
-    <Card>
-      <Row gap="md">
-        <PlanetAvatar planet="saturn" size={40} />
-        <Row isFlexible isJustified isWrapping gap="xs">
-          <Column>
-            <Text variant="subheading">{t('sadeSati.title')}</Text>
-            <Text variant="caption" color="textSecondary">
-              {phaseTitle ?? t('sadeSati.subtitle')}
-            </Text>
-          </Column>
-          <Badge label={status} tone="neutral" />
-        </Row>
-      </Row>
+    <SadeSatiStatusCard status={state.status} subtitle={phaseTitle} alternatives={alternatives}>
       {cycle && <SadeSatiProgress cycle={cycle} currentPhase={state.phase} />}
       <Row gap="sm">
         <Text color="textSecondary" style={styles.summary}>
@@ -80,10 +62,7 @@ export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
         </Text>
         {onPress && <Icon source={ChevronRight} color="accent" />}
       </Row>
-      {alternatives.map((message) => (
-        <Banner key={message} message={message} />
-      ))}
-    </Card>
+    </SadeSatiStatusCard>
   );
   if (!onPress) {
     return card;

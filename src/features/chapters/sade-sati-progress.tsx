@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
+import { ProgressCaption } from '../../components/progress-caption';
 import {
   SADE_SATI_PHASES,
   type SadeSatiCycle,
@@ -15,7 +16,6 @@ import { type Theme, useTheme } from '../../ui/theme';
 import { coarseInstantAtom } from './chapters-state';
 import { type BarSegment, IntervalBar } from './interval-bar';
 import { usePeriodFormatter } from './period-formatter';
-import { ProgressCaption } from './progress-caption';
 
 /** Returns a segment for each stay and gap of cycle, solid before now and tinted after it. */
 function listSegments(cycle: SadeSatiCycle, now: Instant, { colors }: Theme): BarSegment[] {

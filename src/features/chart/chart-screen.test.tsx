@@ -121,6 +121,13 @@ describe('unknown birth time', () => {
     expect(screen.queryByRole('radio', { name: 'Navamsa' })).not.toBeOnTheScreen();
   });
 
+  it('names the alternative sign of another planet that changed sign that day', async () => {
+    await openChart({ profile: buildProfileWithBirth({ date: '2026-01-14', time: null }) });
+
+    const name = /^Sun in Sagittarius 29°.*May be in Capricorn/;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it('names the alternative Moon sign', async () => {
     await openChart({ profile });
 

@@ -1,8 +1,9 @@
 import { useAtomValue } from 'jotai';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type Planet, PLANETS } from '../../domain/astronomy/planet';
+import { listAlternativeSigns } from '../../domain/chart/birth-time-uncertainty';
 import type { Dignity } from '../../domain/chart/dignity';
 import type { Placement } from '../../domain/chart/natal-chart';
 import { isMarkedRetrograde } from '../../domain/chart/placements';
@@ -10,8 +11,7 @@ import type { Signal } from '../../domain/timing/score';
 import { joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { getNakshatraName, getPlanetName, getSignName } from '../../i18n/names';
-import { alternativeMoonSignsAtom } from '../../state/moon-sign';
-import { natalChartAtom } from '../../state/profile';
+import { natalChartAtom, profileAtom } from '../../state/profile';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -60,8 +60,8 @@ export const PlacementTable = memo(function PlacementTable({
 function usePlacementDetails(placement: Placement, division: ChartDivision): string {
   const { planet, sign, house, nakshatra, pada } = placement;
   const natalSign = useAtomValue(natalChartAtom).placements[planet].sign;
-  const alternativeMoonSigns = useAtomValue(alternativeMoonSignsAtom);
-  const alternativeSigns = planet === 'moon' ? alternativeMoonSigns : [];
+  const { birth } = useAtomValue(profileAtom);
+  const alternativeSigns = useMemo(() => listAlternativeSigns(birth, planet), [birth, planet]);
   return joinDetails([
     house !== null && t('chart.house', { house }),
     // A no-break space keeps the pada on the line of its nakshatra.

@@ -53,7 +53,7 @@ export function PlanetSheet({
         planetOptions.length > 1 && (
           <ChipGroup
             isScrollable
-            label={t('chart.detail.companions', { sign: names.sign })}
+            label={t('chart.detail.conjunction', { sign: names.sign })}
             options={planetOptions}
             value={planet}
             onChange={onSelectPlanet}

@@ -3,6 +3,7 @@ import { atom } from 'jotai';
 import { deleteJournalDraft } from '../../database/journal-drafts';
 import { deleteJournalEntry, updateJournalEntryText } from '../../database/journal-entries';
 import { currentInstantAtom } from '../../state/clock';
+import { commitEntryChangeAtom } from '../../state/journal';
 import { refreshTableAtom } from '../../state/query';
 import { databaseAtom } from '../../state/store';
 
@@ -15,22 +16,14 @@ interface EditedEntry {
 export const updateEntryTextAtom = atom(
   null,
   (get, set, { id, draftKey, text }: EditedEntry & { text: string }) => {
-    get(databaseAtom).transaction((transaction) => {
-      updateJournalEntryText(transaction, id, text, get(currentInstantAtom));
-      deleteJournalDraft(transaction, draftKey);
-    });
-    set(refreshTableAtom, 'journalEntries');
-    set(refreshTableAtom, 'journalDrafts');
+    set(commitEntryChangeAtom, draftKey, (database) =>
+      updateJournalEntryText(database, id, text, get(currentInstantAtom)),
+    );
   },
 );
 
-export const deleteEntryAtom = atom(null, (get, set, { id, draftKey }: EditedEntry) => {
-  get(databaseAtom).transaction((transaction) => {
-    deleteJournalEntry(transaction, id);
-    deleteJournalDraft(transaction, draftKey);
-  });
-  set(refreshTableAtom, 'journalEntries');
-  set(refreshTableAtom, 'journalDrafts');
+export const deleteEntryAtom = atom(null, (_get, set, { id, draftKey }: EditedEntry) => {
+  set(commitEntryChangeAtom, draftKey, (database) => deleteJournalEntry(database, id));
 });
 
 export const deleteDraftAtom = atom(null, (get, set, draftKey: string) => {

@@ -157,7 +157,7 @@ describe('a saved entry', () => {
     );
   });
 
-  it('keeps both wordings when the write fails', async () => {
+  it('keeps the edited text and the stored row when the write fails', async () => {
     const { database, failWrites, user } = await renderSavedEntry();
     await user.paste(getEntryInput(), 'Second wording.');
     failWrites(true);

@@ -1,7 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { buildJournalEntry, buildProfile } from '../../../test/support/builders';
+import { buildProfileWithBirth } from '../../../test/support/birth-profile';
+import { buildJournalEntry } from '../../../test/support/builders';
 import { LONDON } from '../../../test/support/cities';
 import { renderJournal, writeEntry } from '../../../test/support/journal-steps';
 import type { User } from '../../../test/support/pickers';
@@ -34,7 +35,7 @@ function getLoadedEntries() {
 }
 
 describe('list', () => {
-  it('heads each month once, newest first', async () => {
+  it('shows one heading per month, newest first', async () => {
     await renderJournal({ journalEntries: [...journalEntries, buildJournalEntry()] });
 
     const headings = screen.getAllByRole('heading', { name: /^January/ });
@@ -98,7 +99,7 @@ describe('Mahadasha filter', () => {
   });
 
   it('marks the years as approximate without a birth time', async () => {
-    const profile = buildProfile({ birth: { ...buildProfile().birth, time: null } });
+    const profile = buildProfileWithBirth({ time: null });
 
     await renderJournal({ profile, journalEntries });
 

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TermExplanation } from '../../components/glossary-term';
+import { PlanetHeading } from '../../components/planet-heading';
 import type { JournalTags } from '../../domain/journal-tags';
 import { t } from '../../i18n/i18n';
 import { hasBirthTimeAtom } from '../../state/profile';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { PlanetAvatar } from '../../ui/planet-glyph';
+import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -53,17 +53,7 @@ export function TagsButton({ tags }: { tags: JournalTags }): ReactElement {
 function TagExplanation({ term, planet, text }: TagLabel): ReactElement {
   return (
     <Card>
-      <Row gap="md">
-        <PlanetAvatar planet={planet} />
-        <Column isFlexible>
-          <Text role="heading" variant="subheading">
-            {text}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`glossary.terms.${term}.name`)}
-          </Text>
-        </Column>
-      </Row>
+      <PlanetHeading planet={planet} title={text} subtitle={t(`glossary.terms.${term}.name`)} />
       <TermExplanation term={term} />
     </Card>
   );

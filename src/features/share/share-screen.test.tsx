@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/support/builders';
+import { buildProfileWithBirth } from '../../../test/support/birth-profile';
 import { TROMSO } from '../../../test/support/cities';
 import { openTab, pressButton } from '../../../test/support/press-button';
 import { createRecordingSharer } from '../../../test/support/recording-fakes';
@@ -33,7 +33,7 @@ describe('cards', () => {
   });
 
   it('omits the Antardasha without a birth time', async () => {
-    const profile = buildProfile({ birth: { ...buildProfile().birth, time: null } });
+    const profile = buildProfileWithBirth({ time: null });
 
     await openCard('Chapter', { profile });
 
@@ -41,7 +41,7 @@ describe('cards', () => {
   });
 
   it.each(['Hora', 'Archetype', 'Chapter'])(
-    'keeps names, cities, years and times off the %s card',
+    'omits names, cities, years and times from the %s card',
     async (name) => {
       await openCard(name);
 

@@ -1,13 +1,13 @@
 import SunSnow from 'lucide-react-native/icons/sun-snow';
 import type { ReactElement } from 'react';
 
+import { PlanetHeading } from '../../components/planet-heading';
 import { joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { getHoraName } from '../../i18n/names';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { CardHeading } from './card-heading';
 import type { ReportProps } from './report-text';
 
 export function HoraCard({
@@ -26,7 +26,7 @@ export function HoraCard({
   }
   return (
     <Card>
-      <CardHeading
+      <PlanetHeading
         planet={hora.lord}
         title={getHoraName(hora.lord)}
         subtitle={joinDetails([t('validator.hora.label'), formatter.formatTimeRange(hora)])}

@@ -1,6 +1,6 @@
-import type { SadeSatiState } from '../../domain/chart/sade-sati';
+import { getPhaseOrStatus, type SadeSatiState } from '../../domain/chart/sade-sati';
 import type { PastEventReport, Transit } from '../../domain/past-event-report';
-import type { Interval } from '../../domain/time/instant';
+import { joinAlternatives } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { getPlanetName, getSignName } from '../../i18n/names';
 import type { TimeFormatter } from '../../i18n/time-formatter';
@@ -12,9 +12,11 @@ export interface ReportProps {
   formatter: TimeFormatter;
 }
 
-/** Returns '2014 – 2023', or '2014' for an interval within one year. */
-export function formatYears({ start, end }: Interval, { formatDate }: TimeFormatter): string {
-  return [...new Set([formatDate(start, 'year'), formatDate(end, 'year')])].join(' – ');
+/** Returns how far the Dasha lords of report can differ when the birth time is unknown. */
+export function describeUncertainty({ alternativeMahadashaLords: lords }: PastEventReport): string {
+  return lords.length === 0
+    ? t('validator.dasha.approximate')
+    : t('validator.dasha.alternatives', { planets: joinAlternatives(lords.map(getPlanetName)) });
 }
 
 /** Returns 'Jupiter in Cancer (retrograde)'. */
@@ -25,11 +27,9 @@ export function formatTransit({ planet, sign, isTemporarilyRetrograde }: Transit
   });
 }
 
-/** Returns 'Sade Sati was active: Rising phase.' */
-export function formatSadeSatiState({ status, phase }: SadeSatiState): string {
-  return status === 'active'
-    ? t('validator.sadeSati.states.active', { phase: t(`sadeSati.phases.${phase}.title`) })
-    : t(`validator.sadeSati.states.${status}`);
+/** Returns 'Sade Sati was in its rising phase.' */
+export function formatSadeSatiState(state: SadeSatiState): string {
+  return t(`validator.sadeSati.states.${getPhaseOrStatus(state)}`);
 }
 
 /** Returns the text of a journal entry: the parts of report that the entry's tags do not hold. */
@@ -40,8 +40,12 @@ export function formatEntryText(
   const sentences = [
     t('validator.entryOpening', { date: formatter.formatDate(instant, 'long'), city: city.name }),
     formatSadeSatiState(report.sadeSati),
-    `${report.transits.map(formatTransit).join(', ')}.`,
     report.isApproximate && `${t('validator.dasha.approximateTitle')}.`,
   ];
-  return `${description}\n\n${sentences.filter(Boolean).join(' ')}`.trim();
+  const paragraphs = [
+    description,
+    sentences.filter(Boolean).join(' '),
+    report.transits.map(formatTransit).join('\n'),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
 }

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Feather from 'lucide-react-native/icons/feather';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDiscardGuard } from '../../components/use-discard-guard';
 import { useSubmit } from '../../components/use-submit';
 import { t } from '../../i18n/i18n';
 import { addJournalEntryAtom, useJournalEntry } from '../../state/journal';
-import { useServices } from '../../state/store';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -19,20 +18,20 @@ import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import type { PastEvent } from './validator-form-values';
 
 interface SaveEntryFooterProps {
+  entryId: string;
   pastEvent: PastEvent;
   text: string;
 }
 
 /** Offers the save again if the user opens the saved entry and deletes it. */
 export function SaveEntryFooter({
+  entryId,
   pastEvent: { instant, city, description },
   text,
 }: SaveEntryFooterProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const services = useServices();
   const addEntry = useSetAtom(addJournalEntryAtom);
-  const [entryId] = useState(() => services.generateId());
   const isSaved = useJournalEntry(entryId) !== null;
   const submitEntry = useSubmit(() =>
     addEntry({ id: entryId, text, pastEvent: { instant, city, eventId: null } }),

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProfile } from '../../../test/support/builders';
+import { buildProfileWithBirth } from '../../../test/support/birth-profile';
 import { LONDON, TROMSO } from '../../../test/support/cities';
 import { pickCity } from '../../../test/support/city-steps';
 import { getEntryInput } from '../../../test/support/journal-steps';
@@ -19,9 +19,7 @@ async function renderResult(options?: RenderAppOptions) {
 }
 
 /** The Moon moves from Sagittarius to Capricorn during this birth date. */
-const PROFILE_WITHOUT_TIME = buildProfile({
-  birth: { ...buildProfile().birth, date: '1990-05-15', time: null },
-});
+const PROFILE_WITHOUT_TIME = buildProfileWithBirth({ date: '1990-05-15', time: null });
 
 describe('form', () => {
   it.each([
@@ -71,7 +69,7 @@ describe('form', () => {
 });
 
 describe('result', () => {
-  it('dates the Mahadasha and the Antardasha', async () => {
+  it('shows the dates of the Mahadasha and the Antardasha', async () => {
     await renderResult();
 
     expect(screen.getByText('2 Dec 2012 – 2 Dec 2022')).toBeOnTheScreen();
@@ -86,13 +84,20 @@ describe('result', () => {
     expect(screen.getByText('Before birth – 2 Dec 2006')).toBeOnTheScreen();
   });
 
+  it('shows the hora with its times', async () => {
+    await renderResult();
+
+    expect(screen.getByRole('heading', { name: 'Moon hour' })).toBeOnTheScreen();
+    expect(screen.getByText('Hora · 11:43 am – 12:38 pm')).toBeOnTheScreen();
+  });
+
   it('shows the signs of all nine grahas', async () => {
     await renderResult();
 
     expect(screen.getAllByRole('listitem', { name: /^\w+ in \w+/ })).toHaveLength(9);
   });
 
-  it('says until when a paused Sade Sati was paused', async () => {
+  it('shows the month in which a paused Sade Sati resumed', async () => {
     const { user } = await renderValidator();
 
     await validatePastEvent(user, '2022-06-01', '12:00');
@@ -111,7 +116,7 @@ describe('result', () => {
   it('shows approximate years without a birth time', async () => {
     await renderResult({ profile: PROFILE_WITHOUT_TIME });
 
-    expect(screen.getByText('2011 – 2029, approximate')).toBeOnTheScreen();
+    expect(screen.getByText('2011 – 2029 · approximate')).toBeOnTheScreen();
   });
 
   it('names the alternative Mahadashas without a birth time', async () => {
@@ -123,8 +128,11 @@ describe('result', () => {
   it('gives the Sade Sati state for an alternative Moon sign', async () => {
     await renderResult({ profile: PROFILE_WITHOUT_TIME });
 
-    expect(screen.getByText('Your Moon may be in Sagittarius')).toBeOnTheScreen();
-    expect(screen.getByText('If so, Sade Sati was active: Rising phase.')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'If your Moon is in Sagittarius instead, Sade Sati was in its rising phase.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('asks before an unsaved description is lost', async () => {
@@ -163,8 +171,29 @@ describe('saving as a journal entry', () => {
     await pressButton(user, 'Open entry');
 
     expect(getEntryInput()).toHaveDisplayValue(
-      /^Moved house\s.*Sade Sati was active.*Saturn in Scorpio/s,
+      /^Moved house\s.*Sade Sati was in its rising phase.*Saturn in Scorpio/s,
     );
+  });
+
+  it('stays saved when the same values are validated again', async () => {
+    const { user } = await renderResult();
+    await pressButton(user, 'Save as journal entry');
+
+    await pressButton(user, 'Change');
+    await pressButton(user, 'Validate');
+
+    expect(screen.getByText('Saved to journal')).toBeOnTheScreen();
+  });
+
+  it('stores a second entry for changed values', async () => {
+    const { database, user } = await renderResult();
+    await pressButton(user, 'Save as journal entry');
+    await pressButton(user, 'Change');
+    await validatePastEvent(user, '2016-01-01', '12:00');
+
+    await pressButton(user, 'Save as journal entry');
+
+    expect(listAllJournalEntries(database)).toHaveLength(2);
   });
 
   it('stores one row after a double tap', async () => {

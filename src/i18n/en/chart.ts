@@ -75,7 +75,7 @@ export const chart = {
     dignity: 'Dignity',
     motion: 'Motion',
     nakshatraWithPada: '{{nakshatra}}, pada {{pada}}',
-    companions: 'Together in {{sign}}',
+    conjunction: 'Together in {{sign}}',
   },
   westernSign: {
     title: 'Not your usual Sun sign?',

@@ -26,10 +26,6 @@ export const validator = {
   },
   change: 'Change',
   dasha: {
-    mahadashaProgress: 'Part of the chapter that had passed',
-    antardashaProgress: 'Part of the period that had passed',
-    dates: '{{start}} – {{end}}',
-    approximateDates: '{{years}}, approximate',
     approximateTitle: 'Worked out for a noon birth',
     approximate: 'Without your birth time, the Antardasha is often a different one.',
     alternatives:
@@ -45,10 +41,11 @@ export const validator = {
     active: '{{phase}}, {{percent}}% through the cycle.',
     paused: 'Saturn had stepped out of your three signs until {{date}}.',
     inactive: 'Saturn was not in or beside your Moon sign.',
-    alternativeTitle: 'Your Moon may be in {{sign}}',
-    alternative: 'If so, {{state}}',
+    alternative: 'If your Moon is in {{sign}} instead, {{state}}',
     states: {
-      active: 'Sade Sati was active: {{phase}}.',
+      rising: 'Sade Sati was in its rising phase.',
+      peak: 'Sade Sati was in its peak phase.',
+      setting: 'Sade Sati was in its setting phase.',
       paused: 'Sade Sati was paused.',
       inactive: 'Sade Sati was not active.',
     },

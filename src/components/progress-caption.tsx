@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/text';
 
 interface ProgressCaptionProps {
   rangeText: string;
