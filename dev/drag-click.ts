@@ -1,4 +1,4 @@
-const MAXIMUM_CLICK_DISTANCE = 10;
+const MAXIMUM_CLICK_DISTANCE_PIXELS = 10;
 
 /** A browser fires a click at the end of a mouse drag; on a phone, a swipe cancels the press. */
 export function suppressClickAfterDrag(): void {
@@ -16,7 +16,7 @@ export function suppressClickAfterDrag(): void {
       const isPointerClick = event.detail > 0;
       if (
         isPointerClick &&
-        Math.hypot(event.x - origin.x, event.y - origin.y) > MAXIMUM_CLICK_DISTANCE
+        Math.hypot(event.x - origin.x, event.y - origin.y) > MAXIMUM_CLICK_DISTANCE_PIXELS
       ) {
         event.stopPropagation();
       }

@@ -8,7 +8,7 @@ import { Asset } from 'expo-asset';
 import { showPhoneFrame, showStartupError } from './page';
 import { ParameterError } from './parameter-error';
 
-const MAXIMUM_PHONE_WIDTH = 500;
+const MAXIMUM_PHONE_WIDTH_PIXELS = 500;
 
 async function loadPreview(): Promise<void> {
   await LoadSkiaWeb({
@@ -20,7 +20,7 @@ async function loadPreview(): Promise<void> {
 }
 
 const isFramed = window.parent !== window;
-if (!isFramed && window.innerWidth > MAXIMUM_PHONE_WIDTH) {
+if (!isFramed && window.innerWidth > MAXIMUM_PHONE_WIDTH_PIXELS) {
   showPhoneFrame();
 } else {
   document.body.classList.toggle('framed', isFramed);

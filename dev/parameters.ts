@@ -67,10 +67,7 @@ const SAMPLE_PARAMETER_NAMES = ['birth', 'birthCity', 'rows'];
 
 /** Throws a ParameterError with one message for each invalid parameter of queryString. */
 export function parseParameters(queryString: string): PreviewParameters {
-  const values: Record<string, string> = {};
-  new URLSearchParams(queryString).forEach((value, name) => {
-    values[name] = value;
-  });
+  const values = Object.fromEntries(new URLSearchParams(queryString));
   const names = Object.keys(values);
   const result = parametersSchema.safeParse(values);
   const messages = [

@@ -14,7 +14,7 @@ export async function startPreview(): Promise<void> {
   suppressClickAfterDrag();
   registerRootComponent(() => <App services={services} />);
 
-  // A second root keeps the stand-ins outside the app's providers and above its modals.
+  // A second root keeps SystemUi outside the app's providers and above its modals.
   AppRegistry.registerComponent('system-ui', () => SystemUi);
   AppRegistry.runApplication('system-ui', { rootTag: document.getElementById('system-ui') });
 }

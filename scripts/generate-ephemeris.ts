@@ -1,4 +1,4 @@
-/** Truncates astronomia's VSOP87D and ELP/MPP02 tables to the terms that matter from 1900 to 2100. */
+/** Truncates astronomia's VSOP87D and ELP/MPP02 tables to the significant terms for 1900 to 2100. */
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -64,7 +64,7 @@ function truncatePlanetSeries(series: Series<PlanetTerm>, weight: number): Plane
   return trimEmptyPowers(termsByPower);
 }
 
-/** Also drops each argument's cubic and quartic coefficients, worth under 0.01 arcseconds. */
+/** Also drops each argument's cubic and quartic coefficients, which contribute under 0.01 arcseconds. */
 function truncateMoonSeries(series: Series<MoonTerm>): MoonTerm[][] {
   const termsByPower = Object.values(series).map((terms) =>
     terms

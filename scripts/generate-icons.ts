@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
+import { toRadians } from '../src/domain/astronomy/angle';
 import { CHROMIUM_ARGUMENTS, findChromium } from './chromium';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets');
@@ -44,7 +45,7 @@ const GRADIENTS = `
   </linearGradient>`;
 
 function computeDialPoint(degrees: number): { x: number; y: number } {
-  const radians = (degrees * Math.PI) / 180;
+  const radians = toRadians(degrees);
   return { x: -DIAL_RADIUS * Math.cos(radians), y: -DIAL_RADIUS * Math.sin(radians) };
 }
 
@@ -89,7 +90,7 @@ const LOGO = `
 
 const MONOCHROME_LOGO = `<circle r="172" fill="#FFF"/>${drawDial('#FFF', '#FFF')}`;
 
-/** Eight arcs, because 24 blur together in the 24 dp status bar. */
+/** Eight arcs, because 24 are not distinguishable in the 24 dp status bar. */
 const STATUS_BAR_LOGO = `<circle r="170" fill="#FFF"/>${Array.from({ length: 8 }, (_, index) =>
   drawArc(index * 45 + 5, index * 45 + 40, '#FFF', index < 4 ? 104 : 60),
 ).join('')}`;
@@ -104,7 +105,6 @@ const ICONS = [
   { name: 'adaptive-icon-monochrome', size: 1024, svg: scaleSvg(MONOCHROME_LOGO, ADAPTIVE_SCALE) },
   { name: 'notification-icon', size: 96, svg: scaleSvg(STATUS_BAR_LOGO, 1.2) },
   { name: 'splash-icon', size: 1024, svg: scaleSvg(LOGO, 1.28) },
-  { name: 'favicon', size: 64, svg: `<circle r="512" fill="url(#sky)"/>${scaleSvg(LOGO, 1.2)}` },
 ];
 
 async function generateIcons(): Promise<void> {

@@ -11,7 +11,7 @@ const OUTPUT_PATH = 'src/domain/chart/saturn-ingresses.generated.json';
 /** Covers the Sade Sati before a birth in 1900, and those of the 120 years after one in 2100. */
 const SEARCH_INTERVAL = { start: Date.UTC(1860, 0, 1), end: Date.UTC(2241, 0, 1) };
 
-/** Must be shorter than Saturn's shortest stay in a sign. */
+/** Must be shorter than Saturn's shortest transit of a sign. */
 const STEP_MS = MS_PER_DAY;
 
 function computeSaturnSign(instant: Instant): number {

@@ -1,7 +1,7 @@
 import type { Instant } from '../../src/domain/time/instant';
 import type { Clock } from '../../src/services';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setCurrentInstant(instant: Instant): void;
   setTimeZone(timeZone: string): void;
 }

@@ -43,7 +43,7 @@ export function createFakeNotificationScheduler(
     ...permission,
     getScheduledNotifications,
     getDeliveredNotifications: () => deliveredNotifications,
-    // A phone has already delivered a due notification, so the app never sees it as pending.
+    // A phone has already delivered a due notification, so it is never listed as pending.
     listPendingNotifications: async () =>
       getScheduledNotifications().filter((notification) => !isDue(notification)),
     async scheduleNotification(notification) {

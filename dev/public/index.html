@@ -11,7 +11,7 @@
     <div id="root"></div>
     <div id="system-ui"></div>
     <template id="phone-frame">
-      <main class="stage">
+      <main class="frame-layout">
         <nav aria-label="Preview scenarios">
           <h1>Vedic Timing</h1>
           <p>

@@ -49,21 +49,21 @@ body {
   padding: 47px 0 34px !important;
 }
 
-.stage,
+.frame-layout,
 .startup-error {
   font:
     15px/1.5 system-ui,
     sans-serif;
 }
 
-:is(.stage, .startup-error) h1 {
+:is(.frame-layout, .startup-error) h1 {
   margin: 0;
   font:
     32px/1.2 Georgia,
     serif;
 }
 
-:is(.stage, .startup-error) a {
+:is(.frame-layout, .startup-error) a {
   display: block;
   padding: 11px 0;
   border-top: 1px solid #8884;
@@ -72,11 +72,11 @@ body {
   text-decoration: none;
 }
 
-:is(.stage, .startup-error) a:hover {
+:is(.frame-layout, .startup-error) a:hover {
   text-decoration: underline;
 }
 
-.stage {
+.frame-layout {
   display: flex;
   gap: 64px;
   align-items: center;
@@ -85,11 +85,11 @@ body {
   background: light-dark(#e9e2d4, #1a1b2e);
 }
 
-.stage nav {
+.frame-layout nav {
   width: 270px;
 }
 
-.stage h2 {
+.frame-layout h2 {
   margin: 32px 0 8px;
   font-size: 13px;
   font-weight: 600;
@@ -161,7 +161,7 @@ body {
 }
 
 @media (max-width: 820px) {
-  .stage nav {
+  .frame-layout nav {
     display: none;
   }
 }

@@ -1,7 +1,7 @@
 import { atom, createStore, useAtomValue } from 'jotai';
 import { type ComponentType, Fragment, type ReactNode } from 'react';
 
-export interface OverlayStack {
+interface OverlayStack {
   /** Shows the element that render returns until it calls close, and resolves with close's argument. */
   showOverlay<Result = void>(
     render: (close: (result: Result) => void) => ReactNode,

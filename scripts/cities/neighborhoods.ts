@@ -4,8 +4,8 @@ import { groupBy } from './group-by';
 
 const MINIMUM_PARENT_POPULATION = 50_000;
 
-/** GeoNames has no boundaries, so a city is modelled as a disc with this many people per km². */
-const URBAN_DENSITY = 10_000;
+/** GeoNames has no boundaries, so a city is modelled as a disc of this density. */
+const POPULATION_PER_SQUARE_KILOMETER = 10_000;
 
 /** A row that GeoNames marks as a section of a city may lie this many radii from its centre. */
 const SECTION_RADIUS_FACTOR = 2;
@@ -31,7 +31,7 @@ export function findParentIds(records: CityRecord[]): Map<number, number> {
 }
 
 function isNeighborhoodOf(record: CityRecord, city: CityRecord): boolean {
-  const radius = Math.sqrt(city.population / URBAN_DENSITY / Math.PI);
+  const radius = Math.sqrt(city.population / POPULATION_PER_SQUARE_KILOMETER / Math.PI);
   const distance = computeDistanceKilometers(record, city);
   if (record.isSection) {
     return distance <= radius * SECTION_RADIUS_FACTOR;

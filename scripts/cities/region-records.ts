@@ -3,7 +3,7 @@ import { COUNTRY_ALIASES, REGION_ALIASES } from './region-aliases';
 
 const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 
-/** Replaces the CLDR names that read badly in an address, such as "Congo - Kinshasa". */
+/** Replaces the CLDR names that are unsuitable for an address, such as "Congo - Kinshasa". */
 const COUNTRY_NAME_OVERRIDES: Record<string, string> = {
   CD: 'DR Congo',
   CG: 'Republic of the Congo',

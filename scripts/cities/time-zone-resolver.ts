@@ -10,7 +10,8 @@ const NEWER_TIME_ZONES: Record<string, string> = { 'CL.02': 'America/Coyhaique' 
 
 /**
  * Returns the zone from GeoNames, else from the boundary polygons, else of the nearest city in the
- * country. The first two put some border towns abroad, so tzdata must list theirs for the country.
+ * country. The first two sources assign a foreign zone to some border cities, so their result is
+ * accepted only if tzdata lists it for city.countryCode.
  */
 export function resolveTimeZone(
   city: CurrentCity,

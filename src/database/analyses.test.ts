@@ -17,13 +17,19 @@ it('returns a saved analysis with its windows', () => {
   expect(getAnalysis(database, analysis.id)).toEqual(analysis);
 });
 
-it('lists the newest analyses up to the limit', () => {
+it('lists the newest analysis first', () => {
   saveAnalyses(
     database,
     [2, 3, 1].map((createdAt) => buildAnalysis({ createdAt })),
   );
 
-  expect(listAnalyses(database, 2)).toMatchObject([{ createdAt: 3 }, { createdAt: 2 }]);
+  expect(listAnalyses(database, 9).map(({ createdAt }) => createdAt)).toEqual([3, 2, 1]);
+});
+
+it('omits the oldest analyses beyond the limit', () => {
+  saveAnalyses(database, [buildAnalysis({ createdAt: 1 }), buildAnalysis({ createdAt: 2 })]);
+
+  expect(listAnalyses(database, 1)).toMatchObject([{ createdAt: 2 }]);
 });
 
 it('deletes only the analysis with the given id', () => {

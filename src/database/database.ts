@@ -32,7 +32,7 @@ const TABLES = [
  * or has a migration from a newer version of the app.
  */
 export async function createDatabase(client: SqliteClient): Promise<Database> {
-  // The driver's type asks for the whole class, but it calls only the methods of SqliteClient.
+  // The driver's type requires the whole class, but it calls only the methods of SqliteClient.
   const database = drizzle(client as SQLiteDatabase, { casing: 'snake_case' });
   // Unlike run(), all() keeps SQLite's error message for a corrupt file.
   database.all(sql`PRAGMA secure_delete = ON`);

@@ -16,7 +16,7 @@ import {
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 
-const addMinutes = (minuteCount: number) => NOW + minuteCount * MS_PER_MINUTE;
+const addMinutesToNow = (minuteCount: number) => NOW + minuteCount * MS_PER_MINUTE;
 
 let database: Database;
 
@@ -56,10 +56,10 @@ describe('writes', () => {
 describe('lists', () => {
   beforeEach(() => {
     saveEvents(database, [
-      buildEvent({ id: 'future', start: addMinutes(60) }),
-      buildEvent({ id: 'ended earlier', start: addMinutes(-600) }),
-      buildEvent({ id: 'ends now', start: addMinutes(-30), durationMinutes: 30 }),
-      buildEvent({ id: 'in progress', start: addMinutes(-1439), durationMinutes: 1440 }),
+      buildEvent({ id: 'future', start: addMinutesToNow(60) }),
+      buildEvent({ id: 'ended earlier', start: addMinutesToNow(-600) }),
+      buildEvent({ id: 'ends now', start: addMinutesToNow(-30), durationMinutes: 30 }),
+      buildEvent({ id: 'in progress', start: addMinutesToNow(-1439), durationMinutes: 1440 }),
     ]);
   });
 
@@ -81,18 +81,24 @@ describe('lists', () => {
     ]);
   });
 
-  it('includes the start of an interval and excludes its end', () => {
-    const interval = { start: addMinutes(-30), end: addMinutes(60) };
+  it('includes an event at the start of an interval', () => {
+    const interval = { start: addMinutesToNow(-30), end: NOW };
 
     expect(listEventsStartingIn(database, interval)).toMatchObject([{ id: 'ends now' }]);
+  });
+
+  it('excludes an event at the end of an interval', () => {
+    const interval = { start: NOW, end: addMinutesToNow(60) };
+
+    expect(listEventsStartingIn(database, interval)).toEqual([]);
   });
 });
 
 describe('listEventsWithPendingReminder', () => {
   it('orders by reminder instant, not by start', () => {
     saveEvents(database, [
-      buildEvent({ id: 'second', start: addMinutes(60), reminderLeadMinutes: 5 }),
-      buildEvent({ id: 'first', start: addMinutes(90), reminderLeadMinutes: 60 }),
+      buildEvent({ id: 'second', start: addMinutesToNow(60), reminderLeadMinutes: 5 }),
+      buildEvent({ id: 'first', start: addMinutesToNow(90), reminderLeadMinutes: 60 }),
     ]);
 
     expect(listEventsWithPendingReminder(database, NOW, 9)).toMatchObject([
@@ -104,7 +110,7 @@ describe('listEventsWithPendingReminder', () => {
   it.each([null, 15, 30])(
     'omits an event 15 minutes ahead with a lead of %s',
     (reminderLeadMinutes) => {
-      saveEvent(database, buildEvent({ start: addMinutes(15), reminderLeadMinutes }));
+      saveEvent(database, buildEvent({ start: addMinutesToNow(15), reminderLeadMinutes }));
 
       expect(listEventsWithPendingReminder(database, NOW, 9)).toEqual([]);
     },

@@ -28,7 +28,7 @@ it('finds the most recently edited draft of a target', () => {
 it.each([
   ['an entry', { entryId: 'entry', pastEvent: null }],
   ['a past event', { entryId: null, pastEvent: { instant: 1, city: PUNE, eventId: null } }],
-])('does not take the draft of %s for that of a new entry', (_name, target) => {
+])('does not match the draft of %s to a new entry', (_name, target) => {
   saveJournalDraft(database, buildJournalDraft(target));
 
   expect(findJournalDraft(database, { entryId: null, pastEvent: null })).toBeNull();

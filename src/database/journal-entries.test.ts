@@ -66,14 +66,20 @@ describe('writes', () => {
 });
 
 describe('lists', () => {
-  it('orders by descending tagged instant, up to the limit', () => {
+  it('orders by descending tagged instant', () => {
     saveEntries(
       { text: 'Middle', taggedInstant: 2, createdAt: 5 },
       { text: 'Newest', taggedInstant: 3, createdAt: 4 },
       { text: 'Oldest', taggedInstant: 1, createdAt: 6 },
     );
 
-    expect(listTexts({ limit: 2 })).toEqual(['Newest', 'Middle']);
+    expect(listTexts()).toEqual(['Newest', 'Middle', 'Oldest']);
+  });
+
+  it('omits the oldest entries beyond the limit', () => {
+    saveEntries({ text: 'Older', taggedInstant: 1 }, { text: 'Newer', taggedInstant: 2 });
+
+    expect(listTexts({ limit: 1 })).toEqual(['Newer']);
   });
 
   it('filters by Mahadasha lord', () => {

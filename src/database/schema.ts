@@ -111,7 +111,7 @@ export const journalEntriesTable = sqliteTable(
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
     text: text().notNull(),
-    // normalizeSearchText(text). SQLite's own case folding covers only ASCII.
+    // normalizeJournalText(text). SQLite's own case folding covers only ASCII.
     searchText: text().notNull(),
   },
   (table) => [

@@ -11,7 +11,7 @@ import type { Database } from './database';
 
 /**
  * Inserts each of rows, or replaces the row with the same keyColumn. One prepared statement serves
- * all rows, because drizzle's Expo driver never finalizes a statement.
+ * all rows, so drizzle builds the SQL only once.
  */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,

@@ -31,13 +31,18 @@ it('returns only the latitude and longitude of a position', async () => {
   expect(coordinates).toEqual({ latitude: 18.52, longitude: 73.86 });
 });
 
-it('requests low accuracy without the Android settings dialog', async () => {
+it('requests low accuracy', async () => {
   await locationProvider.getCoordinates();
 
-  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
-    accuracy: Location.Accuracy.Low,
-    mayShowUserSettingsDialog: false,
-  });
+  const [options] = Location.getCurrentPositionAsync.mock.lastCall;
+  expect(options.accuracy).toBe(Location.Accuracy.Low);
+});
+
+it('disables the Android settings dialog', async () => {
+  await locationProvider.getCoordinates();
+
+  const [options] = Location.getCurrentPositionAsync.mock.lastCall;
+  expect(options.mayShowUserSettingsDialog).toBe(false);
 });
 
 it('rejects when location services are off', async () => {

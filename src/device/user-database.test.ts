@@ -64,10 +64,17 @@ it('renames the database together with its rollback journal', async () => {
   ]);
 });
 
-it('deletes archived files and keeps the current database', async () => {
+it('deletes an archived database and its journal', async () => {
   new File(databaseDirectory, 'vedic-timing.db').create();
   new File(databaseDirectory, 'vedic-timing.db-journal').create();
   await archiveDatabase();
+
+  await deleteArchivedDatabases();
+
+  expect(databaseDirectory.list()).toEqual([]);
+});
+
+it('keeps the current database when it deletes the archives', async () => {
   new File(databaseDirectory, 'vedic-timing.db').create();
 
   await deleteArchivedDatabases();

@@ -11,6 +11,6 @@ export function computeDistanceKilometers(first: Coordinates, second: Coordinate
   const haversine =
     Math.sin((secondLatitude - firstLatitude) / 2) ** 2 +
     Math.cos(firstLatitude) * Math.cos(secondLatitude) * Math.sin(longitudeDifference / 2) ** 2;
-  // Rounding can push haversine above 1 for antipodal points.
+  // Rounding can make haversine exceed 1 for antipodal points.
   return 2 * EARTH_MEAN_RADIUS_KILOMETERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }

@@ -33,3 +33,9 @@ export const TROMSO = {
   longitude: 18.95508,
   timeZone: 'Europe/Oslo',
 };
+
+/** East of the antimeridian, but west of the date line. */
+export const CHATHAM = { latitude: -44, longitude: -176.58, timeZone: 'Pacific/Chatham' };
+
+/** The sunset is after midnight in late June. */
+export const REYKJAVIK = { latitude: 64.15, longitude: -21.94, timeZone: 'Atlantic/Reykjavik' };

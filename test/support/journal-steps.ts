@@ -14,7 +14,7 @@ export function getEntryInput() {
   return screen.getByLabelText('Journal entry');
 }
 
-/** Goes from the Journal to a new, unsaved entry that holds text. */
+/** Navigates from the Journal to a new, unsaved entry that holds text. */
 export async function startEntry(user: User, text: string) {
   await pressButton(user, /^Write/);
   await user.paste(getEntryInput(), text);

@@ -11,7 +11,7 @@ interface BirthInput {
   city?: string;
 }
 
-/** Goes from the welcome screen to a filled, unsaved birth form. */
+/** Navigates from the welcome screen to a filled, unsaved birth form. */
 export async function enterBirthDetails(
   user: User,
   { date = '1990-05-14', time = '06:30', city = 'Pune' }: BirthInput = {},

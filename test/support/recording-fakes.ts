@@ -8,7 +8,7 @@ import type {
   Sharer,
 } from '../../src/services';
 
-/** The user grants a prompt unless setPromptResponse says otherwise. */
+/** The prompt resolves with 'granted' unless setPromptResponse sets another status. */
 export function createRecordingPermission(initialStatus: PermissionStatus) {
   let promptResponse: PermissionStatus = 'granted';
   let promptCount = 0;
@@ -97,7 +97,7 @@ export function createRecordingCalendar() {
   };
 }
 
-/** The user cancels the picker until setFile is called. */
+/** pickFile resolves with null, as after a cancellation, until setFile is called. */
 export function createFakeFilePicker() {
   let pickedFile: PickedFile | null = null;
   return {

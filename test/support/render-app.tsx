@@ -61,12 +61,12 @@ export async function renderApp(options: RenderAppOptions = {}) {
     advanceTime,
     moveToBackground: () => act(async () => emitAppState(false)),
     moveToForeground: () => act(async () => emitAppState(true)),
-    /** Sets the clock without running timers. The app notices at its next tick or foreground. */
+    /** Sets the clock without running timers. The app reads it at its next tick or foreground. */
     async setClock(now: Instant | string) {
       jest.setSystemTime(new Date(now).getTime());
       await fakes.notificationScheduler.deliverDueNotifications();
     },
-    /** Sets the device's time zone. The app notices at its next tick or foreground. */
+    /** Sets the device's time zone. The app reads it at its next tick or foreground. */
     setTimeZone: fakes.clock.setTimeZone,
     /** Restarts the app with the same database, permissions and pending notifications. */
     async relaunch() {

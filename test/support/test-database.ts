@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import { createSqlJsClient } from '../../dev/fakes/sql-js-client';
@@ -17,4 +18,8 @@ export async function createTestSqliteClient(bytes?: Uint8Array): Promise<Sqlite
 /** Returns an empty, migrated, in-memory database. */
 export async function createTestDatabase(): Promise<Database> {
   return createDatabase(await createTestSqliteClient());
+}
+
+export function createTestCityClient(): Promise<SqliteClient> {
+  return createTestSqliteClient(readFileSync(`${__dirname}/../../assets/cities.db`));
 }

@@ -1,7 +1,5 @@
 import { act } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { createFakeClock } from '../../dev/fakes/clock';
 import { createEmitter } from '../../dev/fakes/emitter';
@@ -27,7 +25,7 @@ import {
   createRecordingSharer,
   createRecordingSystemSettings,
 } from './recording-fakes';
-import { createTestSqliteClient } from './test-database';
+import { createTestCityClient, createTestSqliteClient } from './test-database';
 import { TestConfirmation, TestDatePicker, TestPicker } from './test-dialogs';
 
 export interface TestDeviceOptions {
@@ -44,12 +42,11 @@ export interface TestDeviceOptions {
 }
 
 const MAXIMUM_TOAST_LENGTH = 27;
-const CITY_DATABASE_PATH = path.join(__dirname, '../../assets/cities.db');
 let cityClient: Promise<SqliteClient> | undefined;
 
 /** The database is read-only, so the tests of a file share one copy. */
 function openCityDatabase() {
-  cityClient ??= createTestSqliteClient(readFileSync(CITY_DATABASE_PATH));
+  cityClient ??= createTestCityClient();
   return cityClient;
 }
 

@@ -12,7 +12,7 @@ export type BackupError =
   /** path has the form 'events[3].city.timeZone'. */
   | { cause: 'invalidField'; path: string };
 
-export type BackupParseResult = { backup: Backup } | { error: BackupError };
+type BackupParseResult = { backup: Backup } | { error: BackupError };
 
 /** Validates the content of a backup file. A truncated file has the cause 'invalidJson'. */
 export function parseBackup(text: string): BackupParseResult {

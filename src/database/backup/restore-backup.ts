@@ -17,7 +17,7 @@ export interface RestoreOptions {
   replacesProfile: boolean;
 }
 
-/** Merges backup into database in one transaction. The newer edit wins and no row is deleted. */
+/** Merges backup into database in one transaction. The newer edit is kept and no row is deleted. */
 export function restoreBackup(
   database: Database,
   backup: Backup,

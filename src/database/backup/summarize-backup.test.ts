@@ -8,7 +8,7 @@ import { summarizeBackup } from './summarize-backup';
 
 const BACKUP = backupSchema.parse(backupV1);
 
-it('gives the export instant, the profile and the row counts', async () => {
+it('returns the export instant, the profile and the row counts', async () => {
   const database = await createTestDatabase();
 
   expect(summarizeBackup(database, BACKUP)).toEqual({

@@ -18,6 +18,7 @@ import { CATEGORIES } from '../../domain/timing/category';
 import { CHOGHADIYA_NAMES } from '../../domain/timing/choghadiya';
 import type { HourRange } from '../../domain/timing/hour-range';
 import { INAUSPICIOUS_PERIOD_NAMES } from '../../domain/timing/inauspicious-period';
+import { QUALITIES } from '../../domain/timing/quality';
 import { type ScoredSegment, SIGNALS } from '../../domain/timing/score';
 
 /** Covers any UTC offset, and the dates that an analysis searches after MAXIMUM_DATE. */
@@ -43,7 +44,7 @@ export const categorySchema = z.enum(CATEGORIES);
 
 const civilDateSchema = z.string().refine(isCivilDate);
 const clockTimeSchema = z.string().refine(isClockTime);
-const qualitySchema = z.enum(['good', 'neutral', 'bad']);
+const qualitySchema = z.enum(QUALITIES);
 
 export const hourRangeSchema = z.object({
   start: clockTimeSchema,

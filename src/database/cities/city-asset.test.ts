@@ -19,7 +19,7 @@ describe('assets/cities.db', () => {
     expect(digest.slice(0, 8)).toBe(CITY_DATABASE_VERSION);
   });
 
-  it('uses only time zones that moment-timezone knows', async () => {
+  it('uses only time zones that moment-timezone defines', async () => {
     const timeZones = await selectColumn('SELECT name FROM time_zones');
 
     expect(timeZones.length).toBeGreaterThan(300);

@@ -1,14 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import fixture from '../../../test/fixtures/city-queries.json';
 import { PUNE } from '../../../test/support/cities';
-import { createTestSqliteClient } from '../../../test/support/test-database';
+import { createTestCityClient } from '../../../test/support/test-database';
 import { type CityIndex, createCityIndex } from './city-search';
 
 let cityIndex: CityIndex;
 
 beforeAll(async () => {
-  cityIndex = createCityIndex(await createTestSqliteClient(readFileSync('assets/cities.db')));
+  cityIndex = createCityIndex(await createTestCityClient());
 });
 
 function searchLabels(query: string) {
@@ -116,7 +114,7 @@ describe('searchCities', () => {
   });
 
   it('prepares no statement after the index is created', async () => {
-    const client = await createTestSqliteClient(readFileSync('assets/cities.db'));
+    const client = await createTestCityClient();
     const { searchCities } = createCityIndex(client);
     const prepareSync = jest.spyOn(client, 'prepareSync');
 

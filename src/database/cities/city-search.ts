@@ -8,8 +8,6 @@ import { prepareNameLookup } from './name-lookup';
 import { searchCitiesByName } from './name-search';
 import { prepareNearestCityLookup } from './nearest-city';
 
-export type { CitySearchResult };
-
 export interface CityIndex {
   /** Returns up to 30 cities for a name or its start, optionally followed by region and country. */
   searchCities(query: string): CitySearchResult[];

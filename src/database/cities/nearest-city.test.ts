@@ -1,13 +1,11 @@
-import { readFileSync } from 'node:fs';
-
 import { PUNE } from '../../../test/support/cities';
-import { createTestSqliteClient } from '../../../test/support/test-database';
+import { createTestCityClient } from '../../../test/support/test-database';
 import { type CityIndex, createCityIndex } from './city-search';
 
 let cityIndex: CityIndex;
 
 beforeAll(async () => {
-  cityIndex = createCityIndex(await createTestSqliteClient(readFileSync('assets/cities.db')));
+  cityIndex = createCityIndex(await createTestCityClient());
 });
 
 function findNearestName(latitude: number, longitude: number) {

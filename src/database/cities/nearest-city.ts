@@ -6,8 +6,8 @@ import type { Coordinates } from '../../domain/location';
 import { CITY_RESULT_COLUMNS, type CityDatabase, type CitySearchResult } from './city-database';
 import { cities, COORDINATE_UNITS_PER_DEGREE, regions, timeZones } from './schema';
 
-/** Degrees of arc, tried in order. The last covers the globe. */
-const SEARCH_RADII = [0.1, 0.5, 2, 5, 10, 15, 20, 30, 45, 180];
+/** Searched in order. The last covers the globe. */
+const SEARCH_RADII_DEGREES = [0.1, 0.5, 2, 5, 10, 15, 20, 30, 45, 180];
 
 const KILOMETERS_PER_DEGREE = 111.2;
 const FULL_CIRCLE_UNITS = 360 * COORDINATE_UNITS_PER_DEGREE;
@@ -40,7 +40,7 @@ export function prepareNearestCityLookup(database: CityDatabase): NearestCityLoo
     .prepare();
 
   return (center) => {
-    for (const radius of SEARCH_RADII) {
+    for (const radius of SEARCH_RADII_DEGREES) {
       const candidates = boundingBoxStatement.all({
         south: (center.latitude - radius) * COORDINATE_UNITS_PER_DEGREE,
         north: (center.latitude + radius) * COORDINATE_UNITS_PER_DEGREE,

@@ -25,7 +25,7 @@ export function listChapterAlerts(
     .filter(({ deliveryInstant }) => containsInstant(interval, deliveryInstant))
     .map((alert) => ({
       ...alert,
-      deliveryInstant: findNextMorning(alert.deliveryInstant, activeHours, timeZone),
+      deliveryInstant: findNextMorningInstant(alert.deliveryInstant, activeHours, timeZone),
     }));
 }
 
@@ -43,7 +43,7 @@ function listAntardashaChanges(mahadashas: Mahadasha[], interval: Interval): Ale
 
 function listSadeSatiChanges(moonSign: number, interval: Interval): Alert[] {
   const boundaries = listSadeSatiCycles(moonSign, interval)
-    .flatMap((cycle) => cycle.stays)
+    .flatMap((cycle) => cycle.transits)
     .flatMap(({ start, end }) => [start, end]);
   return [...new Set(boundaries)].map((deliveryInstant) => {
     const { phase, status } = computeSadeSati(moonSign, deliveryInstant);
@@ -52,8 +52,14 @@ function listSadeSatiChanges(moonSign: number, interval: Interval): Alert[] {
   });
 }
 
-function findNextMorning(instant: Instant, activeHours: HourRange, timeZone: string): Instant {
+function findNextMorningInstant(
+  instant: Instant,
+  activeHours: HourRange,
+  timeZone: string,
+): Instant {
   const { date } = toLocalDateTime(instant, timeZone);
-  const morning = getMorningInstant(date, activeHours, timeZone);
-  return morning >= instant ? morning : getMorningInstant(addDays(date, 1), activeHours, timeZone);
+  const morningInstant = getMorningInstant(date, activeHours, timeZone);
+  return morningInstant >= instant
+    ? morningInstant
+    : getMorningInstant(addDays(date, 1), activeHours, timeZone);
 }

@@ -8,7 +8,7 @@ import { toJulianDay } from './time-scales';
 const SIDEREAL_SECONDS_PER_DEGREE = 240;
 
 /** All angles are in radians. */
-export interface EarthOrientation {
+interface EarthOrientation {
   nutationInLongitude: number;
   /** The true obliquity of the ecliptic. */
   obliquity: number;
@@ -24,7 +24,7 @@ export function computeEarthOrientation(
   instant: Instant,
   computeNutation: typeof nutation,
 ): EarthOrientation {
-  // UT stands in for TT: nutation and obliquity change by under 0.001 arcseconds during delta-T.
+  // UT approximates TT: nutation and obliquity change by under 0.001 arcseconds during delta-T.
   const julianDay = toJulianDay(instant);
   const [nutationInLongitude, nutationInObliquity] = computeNutation(julianDay);
   const obliquity = meanObliquity(julianDay) + nutationInObliquity;

@@ -13,7 +13,7 @@ interface EarthPosition {
   centuries: number;
   /** The sum of the leading terms. */
   estimate: Vector;
-  /** estimate minus the full sum. Holding it constant over a light time costs under 0.03″. */
+  /** estimate minus the full sum. Treating it as constant over a light time errs by under 0.03″. */
   estimateError: Vector;
 }
 
@@ -32,8 +32,8 @@ export function estimateSunDistance(centuries: number): number {
 
 /** Returns the Sun's longitude from the mean equinox of date, with aberration, in degrees (Meeus, chapter 25). */
 export function computeSunLongitude(centuries: number): number {
-  const lightTime = estimateSunDistance(centuries) * LIGHT_TIME_CENTURIES_PER_AU;
-  const earthLongitude = evaluateSeries(ORBITS.earth.longitude, centuries - lightTime);
+  const lightTimeCenturies = estimateSunDistance(centuries) * LIGHT_TIME_CENTURIES_PER_AU;
+  const earthLongitude = evaluateSeries(ORBITS.earth.longitude, centuries - lightTimeCenturies);
   return toDegrees(earthLongitude) + 180 + computeFrameCorrection(centuries);
 }
 
@@ -43,9 +43,13 @@ export function computeSunLongitude(centuries: number): number {
  */
 export function computePlanetLongitude(orbit: Orbit, centuries: number): number {
   const earth = getEarthPosition(centuries);
-  const distance = subtractVectors(estimateHeliocentricVector(orbit, centuries), earth.estimate);
+  const displacement = subtractVectors(
+    estimateHeliocentricVector(orbit, centuries),
+    earth.estimate,
+  );
   const emissionCenturies =
-    centuries - Math.hypot(distance.x, distance.y, distance.z) * LIGHT_TIME_CENTURIES_PER_AU;
+    centuries -
+    Math.hypot(displacement.x, displacement.y, displacement.z) * LIGHT_TIME_CENTURIES_PER_AU;
 
   const earthAtEmission = subtractVectors(
     estimateHeliocentricVector(ORBITS.earth, emissionCenturies),
@@ -84,11 +88,7 @@ function estimateHeliocentricVector(orbit: Orbit, centuries: number): Vector {
   return computeHeliocentricVector(orbit, centuries, ESTIMATE_MINIMUM_AMPLITUDE);
 }
 
-function computeHeliocentricVector(
-  orbit: Orbit,
-  centuries: number,
-  minimumAmplitude = 0,
-): Vector {
+function computeHeliocentricVector(orbit: Orbit, centuries: number, minimumAmplitude = 0): Vector {
   const longitude = evaluateSeries(orbit.longitude, centuries, minimumAmplitude);
   const latitude = evaluateSeries(orbit.latitude, centuries, minimumAmplitude);
   const radius = evaluateSeries(orbit.radius, centuries, minimumAmplitude);

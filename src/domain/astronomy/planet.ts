@@ -6,3 +6,9 @@ export const PLANETS = [...HORA_LORDS, 'rahu', 'ketu'] as const;
 
 export type HoraLord = (typeof HORA_LORDS)[number];
 export type Planet = (typeof PLANETS)[number];
+
+/** Returns the result of getValue for each of PLANETS, keyed by planet. */
+export function mapPlanets<Value>(getValue: (planet: Planet) => Value): Record<Planet, Value> {
+  const entries = PLANETS.map((planet) => [planet, getValue(planet)]);
+  return Object.fromEntries(entries) as Record<Planet, Value>;
+}

@@ -47,7 +47,7 @@ function computeSolarNoon(dayIndex: number, longitude: number): Instant {
 
 /**
  * Bisects the hour angle between 0 and midnightHourAngle, in degrees. Unlike the iteration of
- * Meeus, chapter 15, bisection also converges when the Sun barely crosses the horizon.
+ * Meeus, chapter 15, bisection also converges when the crossing is nearly tangent to the horizon.
  */
 function findHorizonCrossing(
   solarNoon: Instant,

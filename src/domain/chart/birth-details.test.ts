@@ -1,7 +1,8 @@
+import { buildProfile } from '../../../test/support/builders';
 import { PUNE } from '../../../test/support/cities';
 import { getBirthInstant, listHistoricOffsets, resolveBirth } from './birth-details';
 
-const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
+const BIRTH = buildProfile().birth;
 
 function buildBirthInZone(date, time, timeZone) {
   return { ...BIRTH, date, time, city: { ...PUNE, timeZone } };

@@ -19,14 +19,14 @@ export interface BirthDetails {
   utcOffsetSeconds: number | null;
 }
 
-export type BirthResolution =
+type BirthResolution =
   | { kind: 'resolved'; instant: Instant; utcOffsetSeconds: number }
   /** utcOffsetsSeconds is in order of occurrence. */
   | { kind: 'repeated'; utcOffsetsSeconds: number[] }
   | { kind: 'skipped'; offsetBeforeSeconds: number; offsetAfterSeconds: number };
 
 /** A municipal time that tzdata omits, although birth records of its period may use it. */
-export interface HistoricOffset {
+interface HistoricOffset {
   name: 'bombayTime' | 'calcuttaTime';
   utcOffsetSeconds: number;
 }

@@ -16,7 +16,7 @@ describe('listAlternativeMoonSigns', () => {
     expect(listAlternativeMoonSigns(buildBirth('1990-05-12'))).toEqual([9]);
   });
 
-  it('is empty when the Moon stays in one sign', () => {
+  it('is empty when the Moon does not change sign', () => {
     expect(listAlternativeMoonSigns(buildBirth('1990-05-14'))).toEqual([]);
   });
 

@@ -38,22 +38,19 @@ describe('computeMahadashas', () => {
   describe.each(dashas.cases)('for a birth at $birthInstant', (expected) => {
     const birthInstant = Date.parse(expected.birthInstant);
     const moonLongitude = computeSiderealLongitude('moon', birthInstant);
+    const mahadashas = computeMahadashas(birthInstant, moonLongitude).slice(0, 2);
 
-    it('matches the reference Mahadashas within 4 hours', () => {
-      const mahadashas = computeMahadashas(birthInstant, moonLongitude).slice(0, 2);
+    describe.each([
+      ['Mahadashas', mahadashas, expected.mahadashas],
+      ['Antardashas', listAntardashas(mahadashas), listAntardashas(expected.mahadashas)],
+    ])('the %s', (_name, periods, expectedPeriods) => {
+      it('have the reference lords', () => {
+        expect(listLords(periods)).toEqual(listLords(expectedPeriods));
+      });
 
-      expect(listLords(mahadashas)).toEqual(listLords(expected.mahadashas));
-      expect(computeMaximumErrorMs(mahadashas, expected.mahadashas)).toBeLessThan(TOLERANCE_MS);
-    });
-
-    it('matches the reference Antardashas within 4 hours', () => {
-      const expectedAntardashas = listAntardashas(expected.mahadashas);
-
-      const mahadashas = computeMahadashas(birthInstant, moonLongitude);
-
-      const antardashas = listAntardashas(mahadashas.slice(0, 2));
-      expect(listLords(antardashas)).toEqual(listLords(expectedAntardashas));
-      expect(computeMaximumErrorMs(antardashas, expectedAntardashas)).toBeLessThan(TOLERANCE_MS);
+      it('have the reference boundaries within 4 hours', () => {
+        expect(computeMaximumErrorMs(periods, expectedPeriods)).toBeLessThan(TOLERANCE_MS);
+      });
     });
   });
 
@@ -83,7 +80,7 @@ describe('computeMahadashas', () => {
     expect(firstMahadasha).toMatchObject({ lord: 'ketu', start: BIRTH_INSTANT });
   });
 
-  it('puts any birth in the first Mahadasha', () => {
+  it('contains any birth instant in the first Mahadasha', () => {
     assertForAnyBirth((birthInstant, moonLongitude) => {
       const [{ start, end }] = computeMahadashas(birthInstant, moonLongitude);
 

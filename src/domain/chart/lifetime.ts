@@ -5,7 +5,7 @@ const LIFETIME_YEARS = 100;
 const MONTHS_PER_YEAR = 12;
 const DASHA_DAYS_PER_MONTH = 30;
 
-export interface DashaLength {
+interface DashaLength {
   years: number;
   months: number;
   days: number;

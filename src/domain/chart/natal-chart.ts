@@ -1,6 +1,6 @@
 import { computeAscendant } from '../astronomy/ascendant';
 import { computeSiderealLongitude, isRetrograde } from '../astronomy/ephemeris';
-import { type Planet, PLANETS } from '../astronomy/planet';
+import { mapPlanets, type Planet } from '../astronomy/planet';
 import type { Instant } from '../time/instant';
 import { type BirthDetails, getBirthInstant, getBirthOffsetSeconds } from './birth-details';
 import { type Dignity, getDignity } from './dignity';
@@ -63,8 +63,6 @@ function computePlacement(
 export function computeNatalChart(birth: BirthDetails): NatalChart {
   const birthInstant = getBirthInstant(birth);
   const ascendant = computeNatalAscendant(birth);
-  const placements = Object.fromEntries(
-    PLANETS.map((planet) => [planet, computePlacement(planet, birthInstant, ascendant)]),
-  ) as Record<Planet, Placement>;
+  const placements = mapPlanets((planet) => computePlacement(planet, birthInstant, ascendant));
   return { birthInstant, utcOffsetSeconds: getBirthOffsetSeconds(birth), ascendant, placements };
 }

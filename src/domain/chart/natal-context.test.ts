@@ -1,7 +1,7 @@
-import { PUNE } from '../../../test/support/cities';
+import { buildProfile } from '../../../test/support/builders';
 import { createNatalContext } from './natal-context';
 
-const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
+const BIRTH = buildProfile().birth;
 
 describe('createNatalContext', () => {
   it('includes the nakshatra and sign of the Moon for a known time', () => {

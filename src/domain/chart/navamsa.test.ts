@@ -1,8 +1,8 @@
-import { PUNE } from '../../../test/support/cities';
+import { buildProfile } from '../../../test/support/builders';
 import { computeNatalChart } from './natal-chart';
 import { computeNavamsaChart } from './navamsa';
 
-const BIRTH = { date: '1990-05-14', time: '06:30', city: PUNE, utcOffsetSeconds: null };
+const BIRTH = buildProfile().birth;
 
 describe('computeNavamsaChart', () => {
   const navamsa = computeNavamsaChart(computeNatalChart(BIRTH));

@@ -1,4 +1,4 @@
-import { type Planet, PLANETS } from '../astronomy/planet';
+import { mapPlanets } from '../astronomy/planet';
 import { getDignity } from './dignity';
 import type { NatalChart, Placement } from './natal-chart';
 import { getHouse, getNavamsaSign } from './zodiac';
@@ -22,8 +22,8 @@ export function computeNavamsaChart(chart: NatalChart): NatalChart | null {
     return null;
   }
   const ascendant = { ...chart.ascendant, sign: getNavamsaSign(chart.ascendant.longitude) };
-  const placements = Object.fromEntries(
-    PLANETS.map((planet) => [planet, toNavamsaPlacement(chart.placements[planet], ascendant.sign)]),
-  ) as Record<Planet, Placement>;
+  const placements = mapPlanets((planet) =>
+    toNavamsaPlacement(chart.placements[planet], ascendant.sign),
+  );
   return { ...chart, ascendant, placements };
 }

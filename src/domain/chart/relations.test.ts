@@ -9,7 +9,7 @@ describe('getRelation', () => {
     ['rahu', 'mars', 'enemy'],
     ['ketu', 'mars', 'friend'],
     ['sun', 'sun', 'neutral'],
-  ] as const)('gives the relation of %s to %s as %s', (planet, otherPlanet, expectedRelation) => {
+  ] as const)('returns the relation of %s to %s as %s', (planet, otherPlanet, expectedRelation) => {
     expect(getRelation(planet, otherPlanet)).toBe(expectedRelation);
   });
 });

@@ -15,7 +15,7 @@ const RELATIONS: Record<Planet, { friends: Planet[]; enemies: Planet[] }> = {
   ketu: { friends: ['mars', 'mercury', 'venus', 'saturn'], enemies: ['sun', 'moon'] },
 };
 
-/** Returns how planet regards otherPlanet. The relation is not symmetric. */
+/** Returns the relation of planet to otherPlanet, which is not symmetric. */
 export function getRelation(planet: Planet, otherPlanet: Planet): Relation {
   const { friends, enemies } = RELATIONS[planet];
   if (friends.includes(otherPlanet)) {

@@ -11,11 +11,11 @@ describe('getPhaseSign', () => {
 });
 
 describe('listCycleIntervals', () => {
-  it('inserts a gap only between stays that are not contiguous', () => {
+  it('inserts a gap only between transits that are not contiguous', () => {
     const intervals = listCycleIntervals({
       start: 0,
       end: 40,
-      stays: [
+      transits: [
         { phase: 'rising', start: 0, end: 10 },
         { phase: 'rising', start: 20, end: 30 },
         { phase: 'peak', start: 30, end: 40 },

@@ -12,12 +12,12 @@ export function getPhaseSign(phase: SadeSatiPhase, moonSign: number): number {
   return getSignOfHouse(HOUSE_BY_PHASE[phase], moonSign);
 }
 
-/** Returns the stays of cycle and the gaps between them. Together they tile the cycle. */
-export function listCycleIntervals({ stays }: SadeSatiCycle): SadeSatiInterval[] {
-  return stays.flatMap((stay, index): SadeSatiInterval[] => {
-    const nextStay = stays[index + 1];
-    return nextStay !== undefined && stay.end < nextStay.start
-      ? [stay, { phase: null, start: stay.end, end: nextStay.start }]
-      : [stay];
+/** Returns the transits of cycle and the gaps between them. Together they tile the cycle. */
+export function listCycleIntervals({ transits }: SadeSatiCycle): SadeSatiInterval[] {
+  return transits.flatMap((transit, index): SadeSatiInterval[] => {
+    const nextTransit = transits[index + 1];
+    return nextTransit !== undefined && transit.end < nextTransit.start
+      ? [transit, { phase: null, start: transit.end, end: nextTransit.start }]
+      : [transit];
   });
 }

@@ -32,18 +32,25 @@ describe('computeSadeSati', () => {
     expect(computeSadeSati(SAGITTARIUS, Date.parse('2017-08-01')).phase).toBe('rising');
   });
 
-  it('starts a cycle with a stay of only 9.5 days', () => {
+  describe('in a first transit of only 9.5 days', () => {
     const state = computeSadeSati(SCORPIO, Date.parse('2041-02-01'));
 
-    expect(state.phase).toBe('rising');
-    expect(formatDate(state.start)).toBe('2041-01-27');
+    it('is in the rising phase', () => {
+      expect(state.phase).toBe('rising');
+    });
+
+    it('starts the cycle at the ingress of that transit', () => {
+      expect(formatDate(state.start)).toBe('2041-01-27');
+    });
   });
 
-  it('is inactive from the final egress', () => {
+  it.each([
+    ['active', -1],
+    ['inactive', 0],
+  ])('is %s at %i ms from the final egress', (expectedStatus, offsetMs) => {
     const { end } = computeSadeSati(SAGITTARIUS, Date.parse('2015-01-01'));
 
-    expect(computeSadeSati(SAGITTARIUS, end - 1).status).toBe('active');
-    expect(computeSadeSati(SAGITTARIUS, end).status).toBe('inactive');
+    expect(computeSadeSati(SAGITTARIUS, end + offsetMs).status).toBe(expectedStatus);
   });
 
   describe('in a retrograde gap', () => {
@@ -100,12 +107,12 @@ describe('listSadeSatiCycles', () => {
     ]);
   });
 
-  it('lists each retrograde re-entry as a stay', () => {
+  it('lists each retrograde re-entry as a transit', () => {
     const interval = { start: Date.parse('2015-01-01'), end: Date.parse('2016-01-01') };
 
-    const [{ stays }] = listSadeSatiCycles(SAGITTARIUS, interval);
+    const [{ transits }] = listSadeSatiCycles(SAGITTARIUS, interval);
 
-    expect(stays.map(({ phase }) => phase)).toEqual([
+    expect(transits.map(({ phase }) => phase)).toEqual([
       'rising',
       'peak',
       'rising',

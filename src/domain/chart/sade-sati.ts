@@ -5,8 +5,8 @@ import {
   type Instant,
   intersectIntervals,
   type Interval,
-  MS_PER_DAY,
 } from '../time/instant';
+import { MS_PER_YEAR } from './dasha';
 import { SATURN_STAYS, TABULATED_INTERVAL } from './saturn-stays';
 import { getHouse } from './zodiac';
 
@@ -14,13 +14,13 @@ export const SADE_SATI_PHASES = ['rising', 'peak', 'setting'] as const;
 
 export type SadeSatiPhase = (typeof SADE_SATI_PHASES)[number];
 
-export interface SadeSatiStay extends Interval {
+interface SadeSatiTransit extends Interval {
   phase: SadeSatiPhase;
 }
 
-/** Runs from the first ingress to the final egress. Retrograde motion can leave gaps in stays. */
+/** Spans the first ingress to the final egress, including the gaps of retrograde motion. */
 export interface SadeSatiCycle extends Interval {
-  stays: SadeSatiStay[];
+  transits: SadeSatiTransit[];
 }
 
 interface ActiveSadeSati extends Interval {
@@ -30,7 +30,7 @@ interface ActiveSadeSati extends Interval {
   elapsedPercent: number;
 }
 
-/** Between two stays of one cycle. */
+/** Between two transits of one cycle. */
 interface PausedSadeSati extends Interval {
   status: 'paused';
   isActive: false;
@@ -53,13 +53,13 @@ interface InactiveSadeSati {
 
 export type SadeSatiState = ActiveSadeSati | PausedSadeSati | InactiveSadeSati;
 
-/** Keyed by Saturn's house from the natal Moon. */
+/** Saturn's house from the natal Moon in each phase. */
 export const HOUSE_BY_PHASE: Record<SadeSatiPhase, number> = { rising: 12, peak: 1, setting: 2 };
 
-/** Stays separated by less than this belong to one cycle. */
-const CYCLE_SEPARATION_MS = 2 * 365.25 * MS_PER_DAY;
+/** Transits separated by less than this belong to one cycle. */
+const CYCLE_SEPARATION_MS = 2 * MS_PER_YEAR;
 
-function listStays(moonSign: number): SadeSatiStay[] {
+function listTransits(moonSign: number): SadeSatiTransit[] {
   return SATURN_STAYS.flatMap(({ sign, start, end }) => {
     const phase = SADE_SATI_PHASES.find(
       (name) => HOUSE_BY_PHASE[name] === getHouse(sign, moonSign),
@@ -68,21 +68,21 @@ function listStays(moonSign: number): SadeSatiStay[] {
   });
 }
 
-function groupIntoCycles(stays: SadeSatiStay[]): SadeSatiCycle[] {
+function groupIntoCycles(transits: SadeSatiTransit[]): SadeSatiCycle[] {
   const cycles: SadeSatiCycle[] = [];
-  for (const stay of stays) {
+  for (const transit of transits) {
     const lastCycle = cycles.at(-1);
-    if (lastCycle !== undefined && stay.start - lastCycle.end < CYCLE_SEPARATION_MS) {
-      lastCycle.stays.push(stay);
-      lastCycle.end = stay.end;
+    if (lastCycle !== undefined && transit.start - lastCycle.end < CYCLE_SEPARATION_MS) {
+      lastCycle.transits.push(transit);
+      lastCycle.end = transit.end;
     } else {
-      cycles.push({ start: stay.start, end: stay.end, stays: [stay] });
+      cycles.push({ start: transit.start, end: transit.end, transits: [transit] });
     }
   }
   return cycles;
 }
 
-/** Returns false for a cycle that could have further stays outside the ingress table. */
+/** Returns false for a cycle that could have further transits outside the ingress table. */
 function isCompleteCycle(cycle: SadeSatiCycle): boolean {
   return (
     cycle.start - TABULATED_INTERVAL.start >= CYCLE_SEPARATION_MS &&
@@ -92,19 +92,19 @@ function isCompleteCycle(cycle: SadeSatiCycle): boolean {
 
 /** Returns the unclipped cycles of the natal moonSign that overlap interval, in time order. */
 export function listSadeSatiCycles(moonSign: number, interval: Interval): SadeSatiCycle[] {
-  return groupIntoCycles(listStays(moonSign)).filter(
+  return groupIntoCycles(listTransits(moonSign)).filter(
     (cycle) => isCompleteCycle(cycle) && intersectIntervals(cycle, interval) !== null,
   );
 }
 
 function computeStateInCycle(cycle: SadeSatiCycle, instant: Instant): SadeSatiState {
-  const { start, end, stays } = cycle;
+  const { start, end, transits } = cycle;
   const progress = { start, end, elapsedPercent: computeElapsedPercent(cycle, instant) };
-  const remainingStays = stays.filter((stay) => instant < stay.end);
-  const stay = getItem(remainingStays, 0);
-  return containsInstant(stay, instant)
-    ? { status: 'active', isActive: true, phase: stay.phase, ...progress }
-    : { status: 'paused', isActive: false, phase: null, ...progress, resumeInstant: stay.start };
+  const remainingTransits = transits.filter((transit) => instant < transit.end);
+  const transit = getItem(remainingTransits, 0);
+  return containsInstant(transit, instant)
+    ? { status: 'active', isActive: true, phase: transit.phase, ...progress }
+    : { status: 'paused', isActive: false, phase: null, ...progress, resumeInstant: transit.start };
 }
 
 /** Returns the state at instant for the natal moonSign. start and end bound the whole cycle. */

@@ -25,12 +25,12 @@ describe('the table of Saturn ingresses', () => {
   });
 
   // After a change to the ephemeris, run `npm run generate:saturn-ingresses`.
-  it('agrees with computeSiderealLongitude at the first and last second of each stay', () => {
-    const mismatchedStays = SATURN_STAYS.filter(
+  it('agrees with computeSiderealLongitude at the first and last second of each transit', () => {
+    const mismatchedTransits = SATURN_STAYS.filter(
       ({ sign, start, end }) =>
         computeSaturnSign(start) !== sign || computeSaturnSign(end - MS_PER_SECOND) !== sign,
     );
 
-    expect(mismatchedStays).toEqual([]);
+    expect(mismatchedTransits).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ export interface SaturnIngress {
   sign: number;
 }
 
-interface SaturnStay extends Interval {
+interface SaturnTransit extends Interval {
   sign: number;
 }
 
@@ -17,11 +17,13 @@ interface SaturnStay extends Interval {
 const INGRESSES: readonly SaturnIngress[] = saturnIngresses;
 
 /** The intervals between consecutive ingresses, in time order. */
-export const SATURN_STAYS: readonly SaturnStay[] = INGRESSES.slice(0, -1).map((ingress, index) => ({
-  sign: ingress.sign,
-  start: ingress.instant,
-  end: getItem(INGRESSES, index + 1).instant,
-}));
+export const SATURN_STAYS: readonly SaturnTransit[] = INGRESSES.slice(0, -1).map(
+  (ingress, index) => ({
+    sign: ingress.sign,
+    start: ingress.instant,
+    end: getItem(INGRESSES, index + 1).instant,
+  }),
+);
 
 /** The interval that SATURN_STAYS covers. */
 export const TABULATED_INTERVAL: Interval = {

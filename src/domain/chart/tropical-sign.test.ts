@@ -5,7 +5,7 @@ describe('computeTropicalSign around the equinox of 2024-03-20T03:06Z', () => {
   it.each([
     ['2024-03-20T03:05:30Z', 12],
     ['2024-03-20T03:07:30Z', 1],
-  ])('puts the Sun at %s in sign %i', (time, expectedSign) => {
+  ])('maps the Sun at %s to sign %i', (time, expectedSign) => {
     const instant = Date.parse(time);
 
     expect(computeTropicalSign(computeSiderealLongitude('sun', instant), instant)).toBe(

@@ -4,7 +4,7 @@ import type { HoraLord } from '../astronomy/planet';
 
 export const SIGN_COUNT = 12;
 export const NAKSHATRA_COUNT = 27;
-export const DEGREES_PER_SIGN = 30;
+const DEGREES_PER_SIGN = 30;
 const PADAS_PER_NAKSHATRA = 4;
 const NAVAMSAS_PER_SIGN = 9;
 

@@ -18,7 +18,7 @@ export interface OffsetPeriod {
   offsetSeconds: number;
 }
 
-export interface SurroundingOffsets {
+interface SurroundingOffsets {
   offsetBeforeSeconds: number;
   offsetAfterSeconds: number;
 }

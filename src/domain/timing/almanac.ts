@@ -1,6 +1,7 @@
+import { toRadians } from '../astronomy/angle';
 import type { NatalContext } from '../chart/natal-context';
 import type { CivilDate } from '../time/civil-date';
-import { type Instant, type Interval } from '../time/instant';
+import type { Instant, Interval } from '../time/instant';
 import { toInstant } from '../time/time-zone';
 import {
   type Chandrabala,
@@ -52,27 +53,27 @@ export function computeAlmanac(interval: Interval, natal: NatalContext): Almanac
 
 /** Keeps the entries of almanac in force at instant, and a Chandrashtama that has not ended. */
 export function narrowAlmanac(almanac: Almanac, instant: Instant): Almanac {
-  function selectActive<Entry extends { end: Instant }>(entries: Entry[]): Entry[] {
+  function selectActiveEntries<Entry extends { end: Instant }>(entries: Entry[]): Entry[] {
     return entries.filter(({ end }) => end > instant).slice(0, 1);
   }
 
   const { chandrashtama } = almanac;
   return {
-    tithi: selectActive(almanac.tithi),
-    nakshatra: selectActive(almanac.nakshatra),
-    yoga: selectActive(almanac.yoga),
-    karana: selectActive(almanac.karana),
-    moonSign: selectActive(almanac.moonSign),
+    tithi: selectActiveEntries(almanac.tithi),
+    nakshatra: selectActiveEntries(almanac.nakshatra),
+    yoga: selectActiveEntries(almanac.yoga),
+    karana: selectActiveEntries(almanac.karana),
+    moonSign: selectActiveEntries(almanac.moonSign),
     moonElongation: computeMoonElongation(instant),
-    tarabala: selectActive(almanac.tarabala),
-    chandrabala: selectActive(almanac.chandrabala),
+    tarabala: selectActiveEntries(almanac.tarabala),
+    chandrabala: selectActiveEntries(almanac.chandrabala),
     chandrashtama: chandrashtama && chandrashtama.end > instant ? chandrashtama : null,
   };
 }
 
-/** Returns the lit part of the Moon's disc, in [0, 1], for elongation in degrees. */
+/** Returns the illuminated fraction of the Moon's disc, in [0, 1], for elongation in degrees. */
 export function computeIlluminatedFraction(elongation: number): number {
-  return (1 - Math.cos((elongation * Math.PI) / 180)) / 2;
+  return (1 - Math.cos(toRadians(elongation))) / 2;
 }
 
 /** Returns the rating of the Moon factors at local noon of date, or null when both are omitted. */

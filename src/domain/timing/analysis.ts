@@ -5,7 +5,7 @@ import { listSupportedDates } from './date-range';
 import { countMoonFactors } from './moon-factors';
 import { EXTENSION_DAYS, selectWindows, type TimingWindow, type WindowQuery } from './windows';
 
-/** Numbers of civil dates, starting with today. */
+/** Numbers of civil dates, starting with the current date. */
 export const ANALYSIS_RANGES = [1, 7, 30] as const;
 
 export type AnalysisRangeDays = (typeof ANALYSIS_RANGES)[number];
@@ -18,12 +18,12 @@ export const EXCLUSION_REASONS = [
   'polarDate',
 ] as const;
 
-export type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
+type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
 
 export interface AnalysisResult {
   /** At most RESULT_COUNT windows in the range, best first. */
   windows: TimingWindow[];
-  /** Windows after the range that bring the total to RESULT_COUNT, best first. */
+  /** Windows after the range that increase the total to RESULT_COUNT, best first. */
   laterWindows: TimingWindow[];
   /** The reasons that removed at least one segment or date. */
   exclusions: ExclusionReason[];
@@ -35,12 +35,12 @@ const RESULT_COUNT = 3;
 
 /** Returns the best windows of the rangeDays civil dates that start with the date of query.now. */
 export function findBestWindows(rangeDays: AnalysisRangeDays, query: WindowQuery): AnalysisResult {
-  const today = toLocalDateTime(query.now, query.context.location.timeZone).date;
-  const { windows, exclusions } = searchRange(today, rangeDays, query);
+  const currentDate = toLocalDateTime(query.now, query.context.location.timeZone).date;
+  const { windows, exclusions } = searchRange(currentDate, rangeDays, query);
   if (windows.length === RESULT_COUNT) {
     return { windows, laterWindows: [], exclusions: normalizeExclusions(exclusions) };
   }
-  const extension = searchRange(addDays(today, rangeDays), EXTENSION_DAYS, query);
+  const extension = searchRange(addDays(currentDate, rangeDays), EXTENSION_DAYS, query);
   const laterWindows = extension.windows
     .filter((laterWindow) => !windows.some((window) => isSameHora(window, laterWindow)))
     .slice(0, RESULT_COUNT - windows.length);

@@ -12,7 +12,7 @@ export interface Candidate extends Interval {
   segment: Segment;
 }
 
-export interface CandidateSearch {
+interface CandidateSearch {
   /** In time order. */
   candidates: Candidate[];
   hasSegmentOutsideHours: boolean;

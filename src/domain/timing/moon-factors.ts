@@ -1,7 +1,7 @@
 import { getItem } from '../array';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import type { NatalContext } from '../chart/natal-context';
-import { getHouse, getNakshatra, getSign } from '../chart/zodiac';
+import { getHouse, getNakshatra, getSign, NAKSHATRA_COUNT } from '../chart/zodiac';
 import { type Instant, type Interval, MS_PER_DAY } from '../time/instant';
 import { listArcTransits } from './angle-division';
 import { PANCHANGA_DIVISIONS } from './panchanga';
@@ -32,12 +32,13 @@ interface QualityTable {
   bad: readonly number[];
 }
 
-export const CHANDRASHTAMA_HOUSE = 8;
+const TARA_COUNT = 9;
+const CHANDRASHTAMA_HOUSE = 8;
 
 const TARA_QUALITIES: QualityTable = { good: [2, 4, 6, 8, 9], bad: [3, 5, 7] };
 const HOUSE_QUALITIES: QualityTable = { good: [1, 3, 6, 7, 10, 11], bad: [4, 8, 12] };
 
-/** Upper bound of the time that the Moon spends in one sign. */
+/** Upper bound of the duration of the Moon's transit of one sign. */
 const MAXIMUM_SIGN_TRANSIT_MS = 3 * MS_PER_DAY;
 
 export function computeMoonFactors(
@@ -88,7 +89,7 @@ export function findChandrashtama(interval: Interval, { moonSign }: NatalContext
 }
 
 export function getTarabala(transitNakshatra: number, natalNakshatra: number): Tarabala {
-  const tara = ((transitNakshatra - natalNakshatra + 27) % 9) + 1;
+  const tara = ((transitNakshatra - natalNakshatra + NAKSHATRA_COUNT) % TARA_COUNT) + 1;
   return { tara, quality: getQuality(TARA_QUALITIES, tara) };
 }
 

@@ -5,7 +5,7 @@ import { listArcTransits } from './angle-division';
 
 export type MoonPhase = 'new' | 'full';
 
-export interface MoonPhaseEvent {
+interface MoonPhaseEvent {
   phase: MoonPhase;
   instant: Instant;
 }

@@ -34,12 +34,15 @@ describe('listPanchangaElements', () => {
     ['tithi', '2022-01-24T07:13+05:30', 21, '2022-01-24T08:43+05:30'],
     ['nakshatra', '2022-01-26T07:12+05:30', 15, '2022-01-26T10:07+05:30'],
     ['tithi', '2022-01-26T07:12+05:30', 24, '2022-01-27T04:34+05:30'],
-  ])('matches the %s of Drik Panchang at %s within one minute', (name, sunrise, ordinal, end) => {
-    const [element] = listPanchangaElements(createDayInterval(sunrise))[name];
+  ])(
+    'matches the %s of Drik Panchang at %s within one displayed minute',
+    (name, sunrise, ordinal, end) => {
+      const [element] = listPanchangaElements(createDayInterval(sunrise))[name];
 
-    expect(element.ordinal).toBe(ordinal);
-    expect(Math.abs(roundToMinute(element.end) - Date.parse(end))).toBeLessThanOrEqual(60_000);
-  });
+      expect(element.ordinal).toBe(ordinal);
+      expect(Math.abs(roundToMinute(element.end) - Date.parse(end))).toBeLessThanOrEqual(60_000);
+    },
+  );
 
   it('continues from the last tithi to the first at a new Moon', () => {
     const { tithi } = listPanchangaElements(createDayInterval('2024-04-08T06:00Z'));

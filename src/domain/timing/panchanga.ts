@@ -21,7 +21,7 @@ export interface Panchanga {
 }
 
 /** The waxing (shukla) or waning (krishna) half of the lunar month. */
-export type Paksha = 'shukla' | 'krishna';
+type Paksha = 'shukla' | 'krishna';
 
 const MOVABLE_KARANAS = [
   'bava',
@@ -35,7 +35,7 @@ const MOVABLE_KARANAS = [
 
 type FixedKaranaName = 'kimstughna' | 'shakuni' | 'chatushpada' | 'naga';
 
-export type KaranaName = (typeof MOVABLE_KARANAS)[number] | FixedKaranaName;
+type KaranaName = (typeof MOVABLE_KARANAS)[number] | FixedKaranaName;
 
 const FIXED_KARANAS_BY_ORDINAL: Record<number, FixedKaranaName> = {
   1: 'kimstughna',
@@ -46,7 +46,7 @@ const FIXED_KARANAS_BY_ORDINAL: Record<number, FixedKaranaName> = {
 
 const TITHIS_PER_PAKSHA = 15;
 
-const MOON_LONGITUDE = { computeAngle: computeMoonLongitude, meanPeriodDays: 27.32 };
+const MOON_LONGITUDE = { computeAngle: computeSiderealMoonLongitude, meanPeriodDays: 27.32 };
 const LONGITUDE_SUM = { computeAngle: computeLongitudeSum, meanPeriodDays: 25.42 };
 
 export const PANCHANGA_DIVISIONS: Record<keyof Panchanga, AngleDivision> = {
@@ -93,10 +93,12 @@ function mapDivisions<Result>(
   };
 }
 
-function computeMoonLongitude(instant: Instant): number {
+function computeSiderealMoonLongitude(instant: Instant): number {
   return computeSiderealLongitude('moon', instant);
 }
 
 function computeLongitudeSum(instant: Instant): number {
-  return normalizeDegrees(computeMoonLongitude(instant) + computeSiderealLongitude('sun', instant));
+  return normalizeDegrees(
+    computeSiderealMoonLongitude(instant) + computeSiderealLongitude('sun', instant),
+  );
 }

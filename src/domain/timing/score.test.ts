@@ -8,14 +8,14 @@ function buildNatal(dashaLord) {
   return { mahadashas, moonNakshatra: null, moonSign: null };
 }
 
-/** With no overrides, every factor but the base is worth 0 points. */
+/** With no overrides, every factor but the base has 0 points. */
 function computeScore({ category = null, dashaLord = 'moon', ...overrides } = {}) {
   const segment = { start: 0, end: 1, horaLord: 'mars', dayLord: 'saturn', choghadiya: 'char' };
   return scoreSegment({ ...segment, ...overrides }, buildNatal(dashaLord), category);
 }
 
 describe('scoreSegment', () => {
-  it('omits the factors that are worth 0 points', () => {
+  it('omits the factors that have 0 points', () => {
     expect(computeScore().factors).toEqual([{ kind: 'base', points: 50 }]);
   });
 

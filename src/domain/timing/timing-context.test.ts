@@ -1,9 +1,8 @@
-import { DELHI, TROMSO } from '../../../test/support/cities';
-import { computeMahadashas } from '../chart/dasha';
+import { TROMSO } from '../../../test/support/cities';
+import { buildQuery } from '../../../test/support/window-query';
 import { listScoredSegments, scoreInstant } from './timing-context';
 
-const NATAL_IN_MOON_DASHA = { mahadashas: computeMahadashas(Date.parse('2020-01-01'), 41) };
-const CONTEXT = { location: DELHI, natal: NATAL_IN_MOON_DASHA };
+const CONTEXT = buildQuery().context;
 const INSTANT = Date.parse('2022-01-24T07:30+05:30');
 
 describe('scoreInstant', () => {

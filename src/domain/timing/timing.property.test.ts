@@ -1,6 +1,6 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
 
-import { DELHI, LONDON, PUNE, TROMSO } from '../../../test/support/cities';
+import { CHATHAM, DELHI, LONDON, PUNE, REYKJAVIK, TROMSO } from '../../../test/support/cities';
 import { computeMahadashas } from '../chart/dasha';
 import { addDays, decodeFromUtc } from '../time/civil-date';
 import { intersectIntervals } from '../time/instant';
@@ -12,8 +12,6 @@ import { scoreInstant } from './timing-context';
 import { computeVedicDay } from './vedic-day';
 import { findNearestBetterWindow, findNextSupportiveWindow } from './windows';
 
-const CHATHAM = { latitude: -44, longitude: -176.58, timeZone: 'Pacific/Chatham' };
-const REYKJAVIK = { latitude: 64.15, longitude: -21.94, timeZone: 'Atlantic/Reykjavik' };
 const NON_POLAR_LOCATIONS = [PUNE, DELHI, LONDON, CHATHAM, REYKJAVIK];
 const NIGHT_HOURS = { start: '20:15', end: '05:40' };
 

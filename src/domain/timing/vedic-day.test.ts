@@ -1,21 +1,23 @@
-import { DELHI, PUNE, TROMSO } from '../../../test/support/cities';
+import { CHATHAM, DELHI, PUNE, REYKJAVIK, TROMSO } from '../../../test/support/cities';
 import { roundToMinute } from '../time/instant';
 import { computeVedicDay, findVedicDay, listVedicDays } from './vedic-day';
 
 const APIA = { latitude: -13.83, longitude: -171.77, timeZone: 'Pacific/Apia' };
-const CHATHAM = { latitude: -44, longitude: -176.58, timeZone: 'Pacific/Chatham' };
 const CHENNAI = { latitude: 13.08, longitude: 80.27, timeZone: 'Asia/Kolkata' };
 const KIMBERLEY = { latitude: -14.415, longitude: 128.525, timeZone: 'Australia/Perth' };
 const ORINDA = { latitude: 37.88, longitude: -122.18, timeZone: 'America/Los_Angeles' };
-const REYKJAVIK = { latitude: 64.15, longitude: -21.94, timeZone: 'Atlantic/Reykjavik' };
 const WELLINGTON = { latitude: -41.29, longitude: 174.78, timeZone: 'Pacific/Auckland' };
 
 describe('computeVedicDay', () => {
-  it('starts the horas of a Sunday with the Sun and repeats after seven', () => {
+  it('orders the first seven horas of a Sunday from the Sun', () => {
     const { horas } = computeVedicDay('2027-01-10', PUNE);
 
-    const lords = horas.slice(0, 8).map((hora) => hora.lord);
-    expect(lords.join(' ')).toBe('sun venus mercury moon saturn jupiter mars sun');
+    const lords = horas.slice(0, 7).map((hora) => hora.lord);
+    expect(lords.join(' ')).toBe('sun venus mercury moon saturn jupiter mars');
+  });
+
+  it('restarts the sequence of lords at the eighth hora', () => {
+    expect(computeVedicDay('2027-01-10', PUNE).horas[7].lord).toBe('sun');
   });
 
   it('marks the 12 horas from sunset as night horas', () => {

@@ -56,9 +56,12 @@ export function listSupportiveWindows(date: CivilDate, query: WindowQuery): Timi
   return selectWindows(candidates, query).windows.filter(({ signal }) => signal === 'supportive');
 }
 
-/** Returns the first supportive window from after onwards, within EXTENSION_DAYS of its date. */
-export function findNextSupportiveWindow(after: Instant, query: WindowQuery): TimingWindow | null {
-  const earliestStart = Math.max(after, query.now);
+/** Returns the first supportive window from instant onwards, within EXTENSION_DAYS of its date. */
+export function findNextSupportiveWindow(
+  instant: Instant,
+  query: WindowQuery,
+): TimingWindow | null {
+  const earliestStart = Math.max(instant, query.now);
   const firstDate = toLocalDateTime(earliestStart, query.context.location.timeZone).date;
   for (const date of listSupportedDates(firstDate, EXTENSION_DAYS + 1)) {
     const [window] = listSupportiveWindows(date, { ...query, now: earliestStart });
@@ -86,15 +89,17 @@ export function findNearestBetterWindow(start: Instant, query: WindowQuery): Tim
   return start - previousWindow.start < nextWindow.start - start ? previousWindow : nextWindow;
 }
 
-function findPreviousSupportiveWindow(before: Instant, query: WindowQuery): TimingWindow | null {
+function findPreviousSupportiveWindow(instant: Instant, query: WindowQuery): TimingWindow | null {
   const { timeZone } = query.context.location;
-  const today = toLocalDateTime(query.now, timeZone).date;
-  const firstDate = addDays(toLocalDateTime(before, timeZone).date, -EXTENSION_DAYS);
-  const dates = listSupportedDates(firstDate, EXTENSION_DAYS + 1).filter((date) => date >= today);
+  const currentDate = toLocalDateTime(query.now, timeZone).date;
+  const firstDate = addDays(toLocalDateTime(instant, timeZone).date, -EXTENSION_DAYS);
+  const dates = listSupportedDates(firstDate, EXTENSION_DAYS + 1).filter(
+    (date) => date >= currentDate,
+  );
   for (const date of dates.reverse()) {
     const window = listSupportiveWindows(date, query)
       .reverse()
-      .find(({ start }) => start < before);
+      .find(({ start }) => start < instant);
     if (window !== undefined) {
       return window;
     }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { pickDate, pickTime, pressButton } from './steps';
 
 /** Searches the open city picker for cityName and selects the first result of that name. */
-export async function selectCity(page: Page, cityName: string) {
+async function selectCity(page: Page, cityName: string) {
   await page.getByRole('searchbox').fill(cityName);
   await page
     .getByRole('dialog')
@@ -12,7 +12,7 @@ export async function selectCity(page: Page, cityName: string) {
     .click();
 }
 
-/** Goes from the welcome screen to a filled, unsaved birth form. */
+/** Navigates from the welcome screen to a filled, unsaved birth form. */
 export async function enterBirthDetails(
   page: Page,
   { date = '1990-05-14', time = '06:30', city = 'Pune' } = {},

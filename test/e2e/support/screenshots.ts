@@ -17,13 +17,13 @@ function findScrollContainer() {
 
 /** Runs in the page. Returns false when scrolling revealed no more than bottom padding. */
 function scrollToNextPage(container: Element) {
-  const minimumDistance = 24;
+  const minimumDistancePixels = 24;
   const previousOffset = container.scrollTop;
   container.scrollTop += container.clientHeight * 0.85;
-  return container.scrollTop - previousOffset > minimumDistance;
+  return container.scrollTop - previousOffset > minimumDistancePixels;
 }
 
-/** Saves basePath.png, then basePath.2.png and so on for the content below the fold. */
+/** Saves basePath.png, then basePath.2.png and so on for the content below the viewport. */
 export async function saveScreenshots(page: Page, basePath: string) {
   await page.screenshot({ path: `${basePath}.png` });
 
