@@ -126,7 +126,7 @@ export function createPreviewServices(
       appStateEmitter.emit(true);
     },
     // The end-to-end tests wait for this attribute.
-    hideSplashScreen: () => document.body.setAttribute('data-launched', ''),
+    hideSplashScreen: () => document.body.setAttribute('data-launched', String(performance.now())),
     // A browser has no cache directory or haptics.
     deleteCachedFiles: async () => {},
     playHaptic: () => {},
