@@ -1,9 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

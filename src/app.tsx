@@ -16,19 +16,21 @@ import { startClock } from './state/clock';
 import { startLocationUpdates } from './state/device-location';
 import type { AppStore } from './state/store';
 import { useAppStore } from './state/use-app-store';
-import { useTheme } from './ui/theme';
+import { ThemeContext, useSystemTheme } from './ui/theme';
 import { HapticContext } from './ui/touchable';
 import { FONT_SOURCES } from './ui/typography';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { colors } = useTheme();
+  const theme = useSystemTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <HapticContext value={services.playHaptic}>
             <StatusBar style="auto" />
-            <AppLoader services={services} />
+            <ThemeContext value={theme}>
+              <AppLoader services={services} />
+            </ThemeContext>
           </HapticContext>
         </KeyboardProvider>
       </SafeAreaProvider>

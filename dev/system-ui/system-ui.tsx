@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarEvent, Confirmation, LocalNotification, Toast } from '../../src/services';
-import { SPACING } from '../../src/ui/theme';
+import { SPACING, ThemeContext, useSystemTheme } from '../../src/ui/theme';
 import type { FakePermission } from '../fakes/permission';
 import { NotificationBanner, ToastBanner } from './banners';
 import { CalendarDialog } from './calendar-dialog';
@@ -61,12 +61,12 @@ export function showNotification(notification: LocalNotification, onTap: () => v
 /** Renders the dialogs and banners that a phone's operating system would draw over the app. */
 export function SystemUi(): ReactElement {
   return (
-    <>
+    <ThemeContext value={useSystemTheme()}>
       <dialogs.Outlet />
       <View style={styles.banners}>
         <banners.Outlet />
       </View>
-    </>
+    </ThemeContext>
   );
 }
 

@@ -2,7 +2,7 @@ import { useAtom } from 'jotai';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { City } from '../domain/location';
@@ -30,7 +30,10 @@ interface CitySearchResultsProps {
   onSelect(city: City): void;
 }
 
-export function CitySearchResults({ query, onSelect }: CitySearchResultsProps): ReactElement {
+export const CitySearchResults = memo(function CitySearchResults({
+  query,
+  onSelect,
+}: CitySearchResultsProps): ReactElement {
   const { colors } = useTheme();
   const [cityIndex, reloadCityIndex] = useAtom(loadedCityIndexAtom);
   const results = useMemo(() => cityIndex?.searchCities(query) ?? [], [cityIndex, query]);
@@ -71,9 +74,10 @@ export function CitySearchResults({ query, onSelect }: CitySearchResultsProps): 
   }
   return (
     <ListCard>
-      {results.map(({ id, countryCode, population, ...city }) => (
+      {results.map(({ id, countryCode, population, ...city }, index) => (
         <ListRow
-          key={id}
+          // Index keys let a keystroke update the rows instead of remounting them.
+          key={index}
           title={city.name}
           subtitle={describeCity(city, results)}
           leading={<Icon source={MapPin} color="textSecondary" />}
@@ -83,4 +87,4 @@ export function CitySearchResults({ query, onSelect }: CitySearchResultsProps): 
       ))}
     </ListCard>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Diamond from 'lucide-react-native/icons/diamond';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '../i18n/i18n';
@@ -21,7 +21,7 @@ export function TabHeader({ title }: { title: string }): ReactElement {
   );
 }
 
-export function HeaderActions(): ReactElement {
+export const HeaderActions = memo(function HeaderActions(): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.actions}>
@@ -38,7 +38,7 @@ export function HeaderActions(): ReactElement {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.sm },

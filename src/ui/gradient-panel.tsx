@@ -4,7 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { createRange } from '../domain/array';
 import type { Planet } from '../domain/astronomy/planet';
-import { GRADIENT_THEME, PLANET_GRADIENTS, ThemeOverrideContext } from './theme';
+import { GRADIENT_THEME, PLANET_GRADIENTS, ThemeContext } from './theme';
 
 /** Returns a deterministic pseudo-random number in [0, 1) for seed. */
 function hashToFraction(seed: number): number {
@@ -58,7 +58,7 @@ export function GradientPanel({
       {...viewProps}
     >
       <GradientBackground planet={planet} />
-      <ThemeOverrideContext value={GRADIENT_THEME}>{children}</ThemeOverrideContext>
+      <ThemeContext value={GRADIENT_THEME}>{children}</ThemeContext>
     </View>
   );
 }

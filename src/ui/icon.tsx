@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ThemeColor, useTheme } from './theme';
@@ -10,11 +10,15 @@ interface IconProps {
   color?: ThemeColor;
 }
 
-export function Icon({ source: Source, size = 18, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  source: Source,
+  size = 18,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source size={size} color={colors[color]} strokeWidth={1.9} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -58,7 +58,11 @@ interface PlanetGlyphProps {
   color?: ThemeColor;
 }
 
-export function PlanetGlyph({ planet, size = 20, color = planet }: PlanetGlyphProps): ReactElement {
+export const PlanetGlyph = memo(function PlanetGlyph({
+  planet,
+  size = 20,
+  color = planet,
+}: PlanetGlyphProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size}>
@@ -71,7 +75,7 @@ export function PlanetGlyph({ planet, size = 20, color = planet }: PlanetGlyphPr
       />
     </Svg>
   );
-}
+});
 
 /** A planet's glyph on a disc tinted with its colour. */
 export function PlanetAvatar({ planet, size = 38 }: Omit<PlanetGlyphProps, 'color'>): ReactElement {

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, RadialGradient, Stop } from 'react-native-svg';
 
@@ -50,7 +50,10 @@ export function OrbGroup({ planet, centerX, centerY, size }: OrbGroupProps): Rea
 }
 
 /** Occupies size × size points; the glow overflows that box. */
-export function PlanetOrb({ planet, size }: Pick<OrbGroupProps, 'planet' | 'size'>): ReactElement {
+export const PlanetOrb = memo(function PlanetOrb({
+  planet,
+  size,
+}: Pick<OrbGroupProps, 'planet' | 'size'>): ReactElement {
   const glowSize = size * GLOW_SCALE;
   const glowOffset = (size - glowSize) / 2;
   return (
@@ -62,7 +65,7 @@ export function PlanetOrb({ planet, size }: Pick<OrbGroupProps, 'planet' | 'size
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { pointerEvents: 'none' },

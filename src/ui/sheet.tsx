@@ -11,7 +11,7 @@ import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { SearchFocusContext } from './search-field';
 import { Text } from './text';
-import { RADIUS, SCREEN_MARGIN, SPACING, ThemeOverrideContext, useTheme } from './theme';
+import { RADIUS, SCREEN_MARGIN, SPACING, ThemeContext, useSystemTheme, useTheme } from './theme';
 import { useSheetAnimation } from './use-sheet-animation';
 
 interface SheetProps {
@@ -43,6 +43,7 @@ export function SheetModal({
   onClose,
   children,
 }: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+  const theme = useSystemTheme();
   const [isPresented, setIsPresented] = useState(false);
   return (
     <Modal
@@ -55,9 +56,9 @@ export function SheetModal({
     >
       {/* A Modal is a separate native root on Android, so it needs its own gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
-        <ThemeOverrideContext value={null}>
+        <ThemeContext value={theme}>
           <SearchFocusContext value={isPresented}>{children}</SearchFocusContext>
-        </ThemeOverrideContext>
+        </ThemeContext>
       </GestureHandlerRootView>
     </Modal>
   );

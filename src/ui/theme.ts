@@ -121,11 +121,13 @@ export const PLANET_GRADIENTS: Record<Planet, { start: string; end: string }> = 
   ketu: { start: '#17121C', end: '#54402F' },
 };
 
-/** Fixes the theme of a subtree regardless of the system's colour scheme. */
-export const ThemeOverrideContext = createContext<Theme | null>(null);
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  const override = useContext(ThemeOverrideContext);
-  const systemTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
-  return override ?? systemTheme;
+  return useContext(ThemeContext);
+}
+
+/** Returns the value for ThemeContext that follows the system's colour scheme. */
+export function useSystemTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

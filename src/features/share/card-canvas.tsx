@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { t } from '../../i18n/i18n';
-import { GRADIENT_THEME, type Theme, ThemeOverrideContext } from '../../ui/theme';
+import { GRADIENT_THEME, type Theme, ThemeContext } from '../../ui/theme';
 import { CARD_HEIGHT, CARD_WIDTH } from './card-size';
 
 interface CardCanvasProps {
@@ -37,7 +37,7 @@ export function CardCanvas({
           {drawing}
         </Svg>
       </View>
-      <ThemeOverrideContext value={theme}>{children}</ThemeOverrideContext>
+      <ThemeContext value={theme}>{children}</ThemeContext>
     </View>
   );
 }
