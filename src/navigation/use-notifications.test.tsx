@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { buildEvent } from '../../test/support/builders';
 import { enterEventTitle, openNewEventForm } from '../../test/support/event-steps';
 import { pressBackButton } from '../../test/support/press-back-button';
 import { pressButton } from '../../test/support/press-button';
 import { renderApp } from '../../test/support/render-app';
+import { MS_PER_SECOND } from '../domain/time/instant';
 
 const EVENT = buildEvent();
 const EVENT_TARGET = { screen: 'event', eventId: EVENT.id } as const;
@@ -21,6 +23,18 @@ describe('tapping a notification', () => {
   it('opens its event from a cold start', async () => {
     await renderApp({ events: [EVENT], launchTarget: EVENT_TARGET });
 
+    expect(screen.getByRole('heading', { name: 'Interview' })).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet and shows the target', async () => {
+    const app = await renderApp({ events: [EVENT] });
+    await openNewEventForm(app.user);
+    await pressButton(app.user, /Tarabala/);
+
+    await app.notificationScheduler.tapNotification({ target: EVENT_TARGET });
+    await app.advanceTime(MS_PER_SECOND);
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
     expect(screen.getByRole('heading', { name: 'Interview' })).toBeOnTheScreen();
   });
 

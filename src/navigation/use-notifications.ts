@@ -7,6 +7,7 @@ import type { NotificationTarget } from '../services';
 import { startNotificationReconciler } from '../state/notifications/reconciler';
 import { onboardingStepAtom } from '../state/profile';
 import { useServices } from '../state/store';
+import { closeOpenSheets } from '../ui/open-sheets';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
@@ -17,7 +18,9 @@ const TAB_PARAMS = {
   chapters: { screen: 'Chapters' },
 } satisfies Record<string, RootStackParamList['Tabs']>;
 
-function openTarget(navigation: Navigation, target: NotificationTarget): void {
+async function openTarget(navigation: Navigation, target: NotificationTarget): Promise<void> {
+  // A sheet is a separate native window, which would stay above the target.
+  await closeOpenSheets();
   if (target.screen === 'event') {
     navigation.navigate('Event', { eventId: target.eventId });
   } else {
@@ -39,7 +42,7 @@ export function useNotifications(navigation: Navigation, isNavigationReady: bool
     }
     return notificationScheduler.subscribeToTaps((target) => {
       if (store.get(onboardingStepAtom) === 'complete') {
-        openTarget(navigation, target);
+        void openTarget(navigation, target);
       }
     });
   }, [isNavigationReady, navigation, notificationScheduler, store]);

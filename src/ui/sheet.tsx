@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/i18n';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { useSheetRegistration } from './open-sheets';
 import { SearchFocusContext } from './search-field';
 import { Text } from './text';
 import { RADIUS, SCREEN_MARGIN, SPACING, ThemeContext, useSystemTheme, useTheme } from './theme';
@@ -45,6 +46,7 @@ export function SheetModal({
 }: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
   const theme = useSystemTheme();
   const [isPresented, setIsPresented] = useState(false);
+  useSheetRegistration(onClose);
   return (
     <Modal
       transparent
