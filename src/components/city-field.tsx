@@ -1,19 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import type { City } from '../domain/location';
+import { areCitiesEqual, type City } from '../domain/location';
 import { formatCity } from '../i18n/format';
 import { t } from '../i18n/i18n';
 import type { FieldProps } from '../ui/field';
 import { SelectField } from '../ui/select-field';
 import { useDisclosure } from '../ui/use-disclosure';
 import { CityPicker } from './city-picker';
-
-function isSameCity(city: City, other: City | null): boolean {
-  return (['name', 'latitude', 'longitude', 'timeZone'] as const).every(
-    (key) => city[key] === other?.[key],
-  );
-}
 
 interface CityFieldProps extends FieldProps {
   pickerTitle: string;
@@ -43,7 +37,7 @@ export function CityField({
           onClose={picker.close}
           onSelect={(city) => {
             picker.close();
-            if (!isSameCity(city, value)) {
+            if (!areCitiesEqual(city, value)) {
               onChange(city);
             }
           }}

@@ -11,10 +11,14 @@ import { t } from '../i18n/i18n';
 import { loadedCityIndexAtom } from '../state/city-index';
 import { Button } from '../ui/button';
 import { ListCard } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { useTheme } from '../ui/theme';
+
+/** The rows that fit above the keyboard. */
+const VISIBLE_ROW_COUNT = 7;
 
 /** Adds the coordinates when the name and region do not identify city among results. */
 function describeCity(city: City, results: City[]): string {
@@ -75,15 +79,16 @@ export const CitySearchResults = memo(function CitySearchResults({
   return (
     <ListCard>
       {results.map(({ id, countryCode, population, ...city }, index) => (
-        <ListRow
-          // Index keys let a keystroke update the rows instead of remounting them.
-          key={index}
-          title={city.name}
-          subtitle={describeCity(city, results)}
-          leading={<Icon source={MapPin} color="textSecondary" />}
-          trailing={null}
-          onPress={() => onSelect(city)}
-        />
+        // Index keys let a keystroke update the rows instead of remounting them.
+        <Deferred key={index} isUrgent={index < VISIBLE_ROW_COUNT}>
+          <ListRow
+            title={city.name}
+            subtitle={describeCity(city, results)}
+            leading={<Icon source={MapPin} color="textSecondary" />}
+            trailing={null}
+            onPress={() => onSelect(city)}
+          />
+        </Deferred>
       ))}
     </ListCard>
   );

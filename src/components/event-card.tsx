@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { getHoraName } from '../i18n/names';
 import { describeRating } from '../i18n/rating-text';
 import { eventCutoffAtom } from '../state/events';
 import { timeZoneAtom, todayAtom } from '../state/location';
+import { notificationPermissionAtom } from '../state/notifications/reconciler';
 import { useTimeFormatter } from '../state/time-formatter';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
@@ -44,6 +46,7 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
   const { date } = toLocalDateTime(start, useAtomValue(timeZoneAtom));
   const hasEnded = getEventInterval(event).end <= useAtomValue(eventCutoffAtom);
   const reminderStatus = hasEnded ? 'none' : getReminderStatus(event, event.updatedAt);
+  const isPermissionDenied = useAtomValue(notificationPermissionAtom) === 'denied';
   const labelParts = [
     title,
     formatRelativeDate(date, today, 'long'),
@@ -83,7 +86,9 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
             ) : (
               <Badge tone="neutral" label={t('plan.unrated')} />
             )}
-            {reminderStatus === 'pending' && <Icon source={Bell} size={15} color="textSecondary" />}
+            {reminderStatus === 'pending' && (
+              <Icon source={isPermissionDenied ? BellOff : Bell} size={15} color="textSecondary" />
+            )}
           </Row>
           {reminderStatus === 'passed' && (
             <Text variant="caption" color="care">

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import type { Instant, Interval } from '../domain/time/instant';
+import { ceilToMinute, type Instant, type Interval } from '../domain/time/instant';
 import type { Category } from '../domain/timing/category';
 import { findNextSupportiveWindow } from '../domain/timing/windows';
 import { joinDetails } from '../i18n/format';
@@ -42,7 +42,10 @@ export function NextSupportiveBanner({
       tone="supportive"
       icon={SIGNAL_ICONS.supportive}
       title={t('day.detail.nextSupportive')}
-      message={joinDetails([formatRelativeTime(window.start, today), getHoraName(window.horaLord)])}
+      message={joinDetails([
+        formatRelativeTime(ceilToMinute(window.start), today),
+        getHoraName(window.horaLord),
+      ])}
       action={{ label: t('day.detail.planNext'), onPress: () => onPlan(window) }}
     />
   );

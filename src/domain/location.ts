@@ -16,3 +16,9 @@ export interface City extends Location {
   region: string | null;
   country: string | null;
 }
+
+const CITY_FIELDS = ['name', 'region', 'country', 'latitude', 'longitude', 'timeZone'] as const;
+
+export function areCitiesEqual(first: City | null, second: City | null): boolean {
+  return CITY_FIELDS.every((field) => first?.[field] === second?.[field]);
+}

@@ -48,7 +48,9 @@ export const saveEventAtom = atom(null, (get, set, input: EventInput) => {
       ? stored.rating
       : scoreInstant(input.start, context, input.category);
 
-  saveEvent(database, { ...input, rating, createdAt: stored?.createdAt ?? now, updatedAt: now });
+  // A merge keeps the larger updatedAt, so it must increase even if the clock was set back.
+  const updatedAt = Math.max(now, (stored?.updatedAt ?? 0) + 1);
+  saveEvent(database, { ...input, rating, createdAt: stored?.createdAt ?? now, updatedAt });
   set(refreshTableAtom, 'events');
 });
 

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
+import { selectAtom } from 'jotai/utils';
 
-import type { City } from '../domain/location';
+import { areCitiesEqual, type City } from '../domain/location';
 import { toLocalDateTime } from '../domain/time/time-zone';
 import { currentMinuteAtom, deviceTimeZoneAtom } from './clock';
 import { cancelLocationRequestAtom, lacksLocationPermissionAtom } from './device-location';
@@ -10,14 +11,23 @@ export const isUsingDeviceLocationAtom = atom(
   (get) => get(settingsAtom).usesDeviceLocation && !get(lacksLocationPermissionAtom),
 );
 
-/** The device's last position if it is in use, otherwise the manual city, otherwise null. */
-export const currentCityAtom = atom((get): City | null => {
+const selectedCityAtom = atom((get): City | null => {
   const { deviceCity, manualCity } = get(settingsAtom);
   if (deviceCity && get(isUsingDeviceLocationAtom)) {
     return deviceCity;
   }
   return manualCity;
 });
+
+/**
+ * The device's last position if it is in use, otherwise the manual city, otherwise null. An equal
+ * city keeps its identity, so that a change of another setting recomputes no timing.
+ */
+export const currentCityAtom = selectAtom(
+  selectedCityAtom,
+  (city): City | null => city,
+  areCitiesEqual,
+);
 
 /** The zone in which the app shows times. */
 export const timeZoneAtom = atom(

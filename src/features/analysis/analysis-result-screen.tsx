@@ -9,6 +9,7 @@ import { t } from '../../i18n/i18n';
 import type { RootScreenProps } from '../../routes';
 import { todayAtom } from '../../state/location';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -64,7 +65,9 @@ export function AnalysisResultScreen({
       {hasWindows ? (
         <>
           <WindowList analysis={analysis} onAskAgain={editAnalysis} />
-          <ResultNotes analysis={analysis} />
+          <Deferred>
+            <ResultNotes analysis={analysis} />
+          </Deferred>
         </>
       ) : (
         <EmptyResult
@@ -73,13 +76,15 @@ export function AnalysisResultScreen({
           onSearched={(newAnalysisId) => navigation.setParams({ analysisId: newAnalysisId })}
         />
       )}
-      <Button
-        variant="destructive"
-        icon={Trash}
-        label={t('analysis.result.delete')}
-        onPress={confirmDelete}
-      />
-      <GuidanceNote />
+      <Deferred>
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label={t('analysis.result.delete')}
+          onPress={confirmDelete}
+        />
+        <GuidanceNote />
+      </Deferred>
     </Screen>
   );
 }

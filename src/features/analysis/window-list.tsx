@@ -12,6 +12,7 @@ import { t } from '../../i18n/i18n';
 import { currentMinuteAtom } from '../../state/clock';
 import { timeZoneAtom } from '../../state/location';
 import { Banner } from '../../ui/banner';
+import { Deferred } from '../../ui/deferred';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { WindowCard } from './window-card';
@@ -35,15 +36,16 @@ export function WindowList({ analysis, onAskAgain }: WindowListProps): ReactElem
   const hasPassed = ({ end }: TimingWindow): boolean => floorToMinute(end) <= currentMinute;
   const bestWindow = allWindows.find((window) => !hasPassed(window));
   const cards = allWindows.map((window, index) => (
-    <WindowCard
-      key={window.start}
-      analysis={analysis}
-      window={window}
-      sentence={getItem(sentences, index)}
-      today={today}
-      isBest={window === bestWindow}
-      hasPassed={hasPassed(window)}
-    />
+    <Deferred key={window.start} isUrgent={index === 0}>
+      <WindowCard
+        analysis={analysis}
+        window={window}
+        sentence={getItem(sentences, index)}
+        today={today}
+        isBest={window === bestWindow}
+        hasPassed={hasPassed(window)}
+      />
+    </Deferred>
   ));
 
   return (

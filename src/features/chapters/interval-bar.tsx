@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CartesianChart, HorizontalStackedBar } from 'victory-native';
 
 import type { Interval } from '../../domain/time/instant';
+import { Deferred } from '../../ui/deferred';
 import { useTheme } from '../../ui/theme';
 
 const SEGMENT_GAP = 2;
@@ -32,33 +33,35 @@ export function IntervalBar({ segments, height, radius }: IntervalBarProps): Rea
 
   return (
     <View aria-hidden style={[styles.bar, { height }]}>
-      <CartesianChart
-        orientation="horizontal"
-        data={[datum]}
-        xKey="barIndex"
-        yKeys={segmentKeys}
-        domain={{ x: [0, totalDuration] }}
-        yAxis={HIDDEN_AXES}
-      >
-        {({ points, chartBounds }) => (
-          <HorizontalStackedBar
-            points={segmentKeys.map((key) => points[key] ?? [])}
-            chartBounds={chartBounds}
-            barWidth={height}
-            colors={segments.map(({ color }) => color)}
-            barOptions={() => ({
-              roundedCorners: {
-                topLeft: radius,
-                topRight: radius,
-                bottomRight: radius,
-                bottomLeft: radius,
-              },
-              // A stacked bar has no gap option, so an outline in the card's colour makes the gap.
-              children: <Paint style="stroke" strokeWidth={SEGMENT_GAP} color={colors.surface} />,
-            })}
-          />
-        )}
-      </CartesianChart>
+      <Deferred>
+        <CartesianChart
+          orientation="horizontal"
+          data={[datum]}
+          xKey="barIndex"
+          yKeys={segmentKeys}
+          domain={{ x: [0, totalDuration] }}
+          yAxis={HIDDEN_AXES}
+        >
+          {({ points, chartBounds }) => (
+            <HorizontalStackedBar
+              points={segmentKeys.map((key) => points[key] ?? [])}
+              chartBounds={chartBounds}
+              barWidth={height}
+              colors={segments.map(({ color }) => color)}
+              barOptions={() => ({
+                roundedCorners: {
+                  topLeft: radius,
+                  topRight: radius,
+                  bottomRight: radius,
+                  bottomLeft: radius,
+                },
+                // A stacked bar has no gap option, so an outline in the card's colour makes the gap.
+                children: <Paint style="stroke" strokeWidth={SEGMENT_GAP} color={colors.surface} />,
+              })}
+            />
+          )}
+        </CartesianChart>
+      </Deferred>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { GlossaryLinks } from '../../components/glossary-term';
 import { GuidanceNote } from '../../components/guidance-note';
 import type { Planet } from '../../domain/astronomy/planet';
 import { t } from '../../i18n/i18n';
+import { Deferred } from '../../ui/deferred';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -44,10 +45,12 @@ export function ChartScreen(): ReactElement {
       <Text variant="caption" color="textSecondary" isCentered>
         {`${legend}\n${t('chart.legend.hint')}`}
       </Text>
-      <PlacementTable chart={chart} onSelectPlanet={setSelectedPlanet} />
-      <GlossaryLinks terms={['lagna', 'nakshatra', 'pada', 'navamsa']} />
-      <WesternSignNote />
-      <GuidanceNote />
+      <Deferred>
+        <PlacementTable chart={chart} onSelectPlanet={setSelectedPlanet} />
+        <GlossaryLinks terms={['lagna', 'nakshatra', 'pada', 'navamsa']} />
+        <WesternSignNote />
+        <GuidanceNote />
+      </Deferred>
       {selectedPlanet && (
         <PlanetSheet
           chart={chart}

@@ -12,6 +12,7 @@ import { computeAlmanac, rateDate } from '../../domain/timing/almanac';
 import type { VedicDay } from '../../domain/timing/vedic-day';
 import { t } from '../../i18n/i18n';
 import { natalContextAtom } from '../../state/profile';
+import { Deferred } from '../../ui/deferred';
 import { SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -46,14 +47,16 @@ export const AlmanacView = memo(function AlmanacView({
           {t(day ? 'day.listedFromSunrise' : 'day.listedFromMidnight', { city: city.name })}
         </Text>
       </Section>
-      <MoonToday date={date} almanac={almanac} dayRating={rateDate(date, city.timeZone, natal)} />
-      {day && (
-        <Section title={t('day.specialPeriods')}>
-          <SpecialPeriods day={day} />
-        </Section>
-      )}
-      <GlossaryLinks terms={['panchanga', 'paksha', 'tarabala', 'chandrabala']} />
-      <GuidanceNote />
+      <Deferred>
+        <MoonToday date={date} almanac={almanac} dayRating={rateDate(date, city.timeZone, natal)} />
+        {day && (
+          <Section title={t('day.specialPeriods')}>
+            <SpecialPeriods day={day} />
+          </Section>
+        )}
+        <GlossaryLinks terms={['panchanga', 'paksha', 'tarabala', 'chandrabala']} />
+        <GuidanceNote />
+      </Deferred>
     </ScrollView>
   );
 });

@@ -49,8 +49,8 @@ export function HoraGroup({
   const [firstRowHeight, setFirstRowHeight] = useState(HORA_ROW_HEIGHT);
   const [lastRowHeight, setLastRowHeight] = useState(HORA_ROW_HEIGHT);
 
-  function renderRow(position: number): ReactElement {
-    const hora = getItem(horas, 3 * groupIndex + position);
+  function renderRow(rowIndex: number): ReactElement {
+    const hora = getItem(horas, 3 * groupIndex + rowIndex);
     const isCurrent = hora.index === currentHoraIndex;
     const overlapsAbhijit = day.abhijit !== null && intersectIntervals(day.abhijit, hora) !== null;
     return (

@@ -1,10 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { HORA_ROW_HEIGHT } from '../../components/hora-row';
 import type { VedicDay } from '../../domain/timing/vedic-day';
 import { joinDetails } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { useTimeFormatter } from '../../state/time-formatter';
+import { Deferred } from '../../ui/deferred';
 import { Row } from '../../ui/layout';
 import { LARGE_FONT_SCALE, Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
@@ -50,16 +52,19 @@ export const HoraTable = memo(function HoraTable({
   ...listProps
 }: HoraListProps & { half: DayHalf }): ReactElement {
   const groupIndices = GROUP_INDICES[half];
+  // The groups above the current row render at once too, since the scroll offset depends on them.
+  const lastVisibleGroupIndex = Math.floor((listProps.currentHoraIndex ?? 0) / 3) + 1;
   return (
     <View style={styles.table}>
-      {groupIndices.map((groupIndex, position) => (
-        <HoraGroup
-          key={groupIndex}
-          groupIndex={groupIndex}
-          isFirst={position === 0}
-          isLast={position === groupIndices.length - 1}
-          {...listProps}
-        />
+      {groupIndices.map((groupIndex, index) => (
+        <Deferred key={groupIndex} isUrgent={groupIndex <= lastVisibleGroupIndex}>
+          <HoraGroup
+            groupIndex={groupIndex}
+            isFirst={index === 0}
+            isLast={index === groupIndices.length - 1}
+            {...listProps}
+          />
+        </Deferred>
       ))}
     </View>
   );
@@ -68,5 +73,5 @@ export const HoraTable = memo(function HoraTable({
 const styles = StyleSheet.create({
   heading: { paddingVertical: 6 },
   title: { flexShrink: 1 },
-  table: { paddingTop: 2, paddingBottom: SPACING.md },
+  table: { minHeight: 12 * HORA_ROW_HEIGHT, paddingTop: 2, paddingBottom: SPACING.md },
 });

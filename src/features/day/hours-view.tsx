@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GlossaryLinks } from '../../components/glossary-term';
@@ -40,8 +40,6 @@ export function HoursView({ day }: { day: VedicDay }): ReactElement {
     }),
     [day, horas, currentHoraIndex, scrollToAnchor],
   );
-  // A newly picked date opens at its sunrise, so its night table can render after the first frame.
-  const nightTableProps = useDeferredValue(tableProps);
 
   return (
     <>
@@ -56,7 +54,7 @@ export function HoursView({ day }: { day: VedicDay }): ReactElement {
         <HoraTableHeading day={day} half="daytime" />
         <HoraTable half="daytime" {...tableProps} />
         <HoraTableHeading day={day} half="night" />
-        <HoraTable half="night" {...nightTableProps} />
+        <HoraTable half="night" {...tableProps} />
         <Column gap="lg" style={styles.footer}>
           <GlossaryLinks terms={['hora', 'choghadiya']} />
           <GuidanceNote />

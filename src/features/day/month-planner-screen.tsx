@@ -11,6 +11,7 @@ import {
   getMonth,
 } from '../../domain/time/civil-date';
 import type { RootScreenProps } from '../../routes';
+import { Deferred } from '../../ui/deferred';
 import { Screen } from '../../ui/screen';
 import { createDayParams, currentDateAtom } from './current-date';
 import { MonthEvents, MonthMoonDates } from './month-agenda';
@@ -41,12 +42,14 @@ export function MonthPlannerScreen({
       <SwipeArea testId="month-swipe" onSwipe={shiftMonth}>
         <MonthGrid days={plan.days} selectedDate={route.params.date} onSelect={showDate} />
       </SwipeArea>
-      <MonthLegend hasRatings={plan.days.some(({ signal }) => signal !== null)} />
-      <OmittedMoonFactorsBanner />
-      <MonthEvents events={plan.events} />
-      <MonthMoonDates days={plan.days} onSelect={showDate} />
-      <GlossaryLinks terms={['tarabala', 'chandrabala', 'chandrashtama']} />
-      <GuidanceNote />
+      <Deferred>
+        <MonthLegend hasRatings={plan.days.some(({ signal }) => signal !== null)} />
+        <OmittedMoonFactorsBanner />
+        <MonthEvents events={plan.events} />
+        <MonthMoonDates days={plan.days} onSelect={showDate} />
+        <GlossaryLinks terms={['tarabala', 'chandrabala', 'chandrashtama']} />
+        <GuidanceNote />
+      </Deferred>
     </Screen>
   );
 }

@@ -8,11 +8,12 @@ import { t } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 
-export function NowActions(): ReactElement {
+export function NowActions({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
   const navigation = useNavigation();
   return (
     <Row isWrapping gap="sm">
       <Button
+        variant={variant}
         icon={Sparkles}
         label={t('now.findTime')}
         onPress={() => navigation.navigate('Analysis')}

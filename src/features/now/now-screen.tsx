@@ -13,6 +13,7 @@ import type { Planet } from '../../domain/astronomy/planet';
 import { t } from '../../i18n/i18n';
 import { currentCityAtom } from '../../state/location';
 import { currentTimingAtom, upcomingSunriseAtom } from '../../state/timing';
+import { Deferred } from '../../ui/deferred';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../ui/screen';
 import { PLANET_GRADIENTS } from '../../ui/theme';
 import { CurrentAlmanac } from './current-almanac';
@@ -33,7 +34,7 @@ export function NowScreen(): ReactElement {
     return (
       <Screen safeEdges={['top']} header={<TabHeader title={t('navigation.tabs.Now')} />}>
         {city ? <PolarNotice city={city} resumeInstant={upcomingSunrise} /> : <CityPrompt />}
-        <NowActions />
+        <NowActions variant="secondary" />
         <NextEvent />
         {city && <CurrentAlmanac city={city} />}
         <GuidanceNote />
@@ -47,13 +48,15 @@ export function NowScreen(): ReactElement {
         <HoraClock city={city} timing={timing} />
         <View style={SCREEN_CONTENT_STYLE}>
           <CurrentGuidance timing={timing} />
-          <NowActions />
+          <NowActions variant="primary" />
           <CurrentFacts timing={timing} />
           <GuidanceNote />
-          <DayTone dayLord={timing.day.dayLord} />
-          <NextHoras />
-          <NextEvent />
-          <CurrentAlmanac city={city} />
+          <Deferred>
+            <DayTone dayLord={timing.day.dayLord} />
+            <NextHoras />
+            <NextEvent />
+            <CurrentAlmanac city={city} />
+          </Deferred>
         </View>
       </ScrollView>
     </Screen>

@@ -11,6 +11,7 @@ import { t } from '../../i18n/i18n';
 import type { EventInput } from '../../state/events';
 import { useServices } from '../../state/store';
 import { Button } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { DurationField } from './duration-field';
@@ -102,13 +103,15 @@ export function EventForm({
       <form.Field name="reminderLeadMinutes">
         {(field) => <ReminderField {...bindField(field)} city={city} start={start} />}
       </form.Field>
-      <StartFactors
-        city={city}
-        category={category}
-        start={start}
-        durationMinutes={parseDurationMinutes(durationText)}
-      />
-      <GuidanceNote />
+      <Deferred>
+        <StartFactors
+          city={city}
+          category={category}
+          start={start}
+          durationMinutes={parseDurationMinutes(durationText)}
+        />
+        <GuidanceNote />
+      </Deferred>
     </Screen>
   );
 }

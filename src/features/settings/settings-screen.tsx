@@ -12,6 +12,7 @@ import { t } from '../../i18n/i18n';
 import type { RootScreenProps } from '../../routes';
 import { settingsAtom } from '../../state/settings';
 import { ListCard } from '../../ui/card';
+import { Deferred } from '../../ui/deferred';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -44,39 +45,41 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <ActiveHoursSetting />
         </ListCard>
       </Section>
-      <Section title={t('settings.sections.reference')}>
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon={BookA} color="jupiter" />}
-            title={t('navigation.titles.Glossary')}
-            subtitle={t('settings.links.glossary')}
-            onPress={() => navigation.navigate('Glossary')}
-          />
-          <ListRow
-            leading={<IconTile icon={Orbit} color="saturn" />}
-            title={t('navigation.titles.Method')}
-            subtitle={t('settings.links.method')}
-            onPress={() => navigation.navigate('Method')}
-          />
-        </ListCard>
-      </Section>
-      <Section title={t('settings.sections.data')}>
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon={Archive} color="moon" />}
-            title={t('navigation.titles.Backup')}
-            subtitle={t('settings.links.backup')}
-            onPress={() => navigation.navigate('Backup')}
-          />
-          <ListRow
-            leading={<IconTile icon={ShieldCheck} color="mercury" />}
-            title={t('navigation.titles.Privacy')}
-            subtitle={t('settings.links.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        </ListCard>
-      </Section>
-      <ResetButton />
+      <Deferred>
+        <Section title={t('settings.sections.reference')}>
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon={BookA} color="jupiter" />}
+              title={t('navigation.titles.Glossary')}
+              subtitle={t('settings.links.glossary')}
+              onPress={() => navigation.navigate('Glossary')}
+            />
+            <ListRow
+              leading={<IconTile icon={Orbit} color="saturn" />}
+              title={t('navigation.titles.Method')}
+              subtitle={t('settings.links.method')}
+              onPress={() => navigation.navigate('Method')}
+            />
+          </ListCard>
+        </Section>
+        <Section title={t('settings.sections.data')}>
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon={Archive} color="moon" />}
+              title={t('navigation.titles.Backup')}
+              subtitle={t('settings.links.backup')}
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <ListRow
+              leading={<IconTile icon={ShieldCheck} color="mercury" />}
+              title={t('navigation.titles.Privacy')}
+              subtitle={t('settings.links.privacy')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </ListCard>
+        </Section>
+        <ResetButton />
+      </Deferred>
     </Screen>
   );
 }
