@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 
 import { computeSiderealLongitude } from '../src/domain/astronomy/ephemeris';
-import type { SaturnIngress } from '../src/domain/chart/saturn-stays';
+import type { SaturnIngress } from '../src/domain/chart/saturn-transits';
 import { getSign } from '../src/domain/chart/zodiac';
 import { type Instant, MS_PER_DAY, MS_PER_SECOND } from '../src/domain/time/instant';
 

@@ -13,7 +13,7 @@ async function renderNavigatorError() {
   jest.spyOn(app.notificationScheduler, 'subscribeToTaps').mockImplementationOnce(() => {
     throw createInjectedFailure('subscribeToTaps');
   });
-  await app.relaunch();
+  await app.relaunchApp();
   return app;
 }
 

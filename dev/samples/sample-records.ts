@@ -1,7 +1,7 @@
 import { saveAnalysis } from '../../src/database/analyses';
 import type { Database } from '../../src/database/database';
 import { saveEvent } from '../../src/database/events';
-import { insertJournalEntry } from '../../src/database/journal-entries';
+import { saveJournalEntry } from '../../src/database/journal-entries';
 import { createRange, getCyclicItem } from '../../src/domain/array';
 import { computeJournalTags } from '../../src/domain/journal-tags';
 import type { City } from '../../src/domain/location';
@@ -55,7 +55,7 @@ function seedJournalEntry(
   const { text, isPastEvent = false } = entry;
   const taggedInstant = resolveRelativeTime(entry, context);
   const createdAt = isPastEvent ? context.now : taggedInstant;
-  insertJournalEntry(database, {
+  saveJournalEntry(database, {
     id: crypto.randomUUID(),
     text,
     taggedInstant,

@@ -10,7 +10,7 @@ import { createDatabase, deleteAllData } from './database';
 import { saveJournalDraft, deleteJournalDraft } from './journal-drafts';
 import {
   deleteJournalEntry,
-  insertJournalEntry,
+  saveJournalEntry,
   listJournalEntries,
   updateJournalEntryText,
 } from './journal-entries';
@@ -140,7 +140,7 @@ describe('the database file', () => {
   async function openFileWithEntry() {
     const { client, readBytes } = await openFile();
     const database = await createDatabase(client);
-    insertJournalEntry(database, buildJournalEntry({ id: 'entry', text }));
+    saveJournalEntry(database, buildJournalEntry({ id: 'entry', text }));
     return { database, readBytes };
   }
 

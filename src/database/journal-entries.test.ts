@@ -5,7 +5,7 @@ import {
   deleteJournalEntry,
   findJournalEntryForEvent,
   getJournalEntry,
-  insertJournalEntry,
+  saveJournalEntry,
   type JournalEntry,
   type JournalQuery,
   listJournalEntries,
@@ -33,15 +33,15 @@ describe('writes', () => {
   it('stores one row when an entry is inserted twice', () => {
     const entry = buildJournalEntry({ text: 'Once' });
 
-    insertJournalEntry(database, entry);
-    insertJournalEntry(database, entry);
+    saveJournalEntry(database, entry);
+    saveJournalEntry(database, entry);
 
     expect(listTexts()).toEqual(['Once']);
   });
 
   it('keeps the tags when the text is edited', () => {
     const entry = buildJournalEntry({ updatedAt: 1 });
-    insertJournalEntry(database, entry);
+    saveJournalEntry(database, entry);
 
     updateJournalEntryText(database, entry.id, 'Edited', 7);
 

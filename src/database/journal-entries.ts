@@ -49,7 +49,7 @@ export function findJournalEntryForEvent(database: Database, eventId: string): J
 }
 
 /** Idempotent: a second call with the same entry.id leaves one row. */
-export function insertJournalEntry(database: Database, entry: JournalEntry): void {
+export function saveJournalEntry(database: Database, entry: JournalEntry): void {
   saveJournalEntries(database, [entry]);
 }
 

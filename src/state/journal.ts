@@ -3,11 +3,7 @@ import { useMemo } from 'react';
 
 import type { Database } from '../database/database';
 import { deleteJournalDraft } from '../database/journal-drafts';
-import {
-  getJournalEntry,
-  insertJournalEntry,
-  type JournalEntry,
-} from '../database/journal-entries';
+import { getJournalEntry, saveJournalEntry, type JournalEntry } from '../database/journal-entries';
 import type { DraftPastEvent } from '../database/schema';
 import { computeJournalTags } from '../domain/journal-tags';
 import { currentInstantAtom } from './clock';
@@ -59,7 +55,7 @@ export const addJournalEntryAtom = atom(
       updatedAt: now,
     };
 
-    set(commitEntryChangeAtom, draftKey, (database) => insertJournalEntry(database, entry));
+    set(commitEntryChangeAtom, draftKey, (database) => saveJournalEntry(database, entry));
   },
 );
 

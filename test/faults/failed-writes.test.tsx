@@ -54,7 +54,7 @@ it('keeps the stored position when its automatic update fails', async () => {
   app.failWrites(true);
   app.locationProvider.setPosition({ latitude: 13.08, longitude: 80.27 });
 
-  await app.relaunch();
+  await app.relaunchApp();
 
   expect(app.services.logError).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', { name: 'New Delhi, change location' })).toBeOnTheScreen();

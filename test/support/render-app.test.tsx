@@ -65,10 +65,10 @@ describe('renderApp', () => {
   });
 
   it('keeps the database across a relaunch', async () => {
-    const { user, relaunch } = await renderApp({ settings: { manualCity: null } });
+    const { user, relaunchApp } = await renderApp({ settings: { manualCity: null } });
     await user.press(screen.getByRole('button', { name: 'Use my location' }));
 
-    await relaunch();
+    await relaunchApp();
 
     expect(screen.getByRole('button', { name: 'Pune, change location' })).toBeOnTheScreen();
   });

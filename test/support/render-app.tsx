@@ -69,7 +69,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     /** Sets the device's time zone. The app reads it at its next tick or foreground. */
     setTimeZone: fakes.clock.setTimeZone,
     /** Restarts the app with the same database, permissions and pending notifications. */
-    async relaunch() {
+    async relaunchApp() {
       await screen.unmountAsync();
       await launchApp();
     },

@@ -1,7 +1,7 @@
 import { saveAnalysis, type SavedAnalysis } from '../../src/database/analyses';
 import type { Database } from '../../src/database/database';
 import { type PlannedEvent, saveEvent } from '../../src/database/events';
-import { insertJournalEntry, type JournalEntry } from '../../src/database/journal-entries';
+import { saveJournalEntry, type JournalEntry } from '../../src/database/journal-entries';
 import { type Profile, saveProfile } from '../../src/database/profile';
 import { type Settings, updateSettings } from '../../src/database/settings';
 import { buildProfile } from './builders';
@@ -33,6 +33,6 @@ export function seedDatabase(database: Database, data: SeedData) {
     updateSettings(database, settings, Date.now());
   }
   events?.forEach((event) => saveEvent(database, event));
-  journalEntries?.forEach((entry) => insertJournalEntry(database, entry));
+  journalEntries?.forEach((entry) => saveJournalEntry(database, entry));
   analyses?.forEach((analysis) => saveAnalysis(database, analysis));
 }

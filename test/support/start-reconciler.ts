@@ -50,7 +50,7 @@ export async function startReconciler(
     database,
     clock: fakes.clock,
     scheduler: fakes.notificationScheduler,
-    getScheduled: fakes.notificationScheduler.getScheduledNotifications,
+    getScheduledNotifications: fakes.notificationScheduler.getScheduledNotifications,
     async returnToForeground() {
       emitAppState(false);
       emitAppState(true);

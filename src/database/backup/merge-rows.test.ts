@@ -9,7 +9,7 @@ import { createRange } from '../../domain/array';
 import { saveAnalysis } from '../analyses';
 import { createDatabase, type Database } from '../database';
 import { getEvent, saveEvent } from '../events';
-import { getJournalEntry, insertJournalEntry, listJournalEntries } from '../journal-entries';
+import { getJournalEntry, saveJournalEntry, listJournalEntries } from '../journal-entries';
 import { mergeRows } from './merge-rows';
 
 let database: Database;
@@ -33,7 +33,7 @@ describe.each([
   });
 
   it(`keeps the ${expected} journal entry`, () => {
-    insertJournalEntry(database, buildJournalEntry({ id: 'entry', text: 'stored', updatedAt: 2 }));
+    saveJournalEntry(database, buildJournalEntry({ id: 'entry', text: 'stored', updatedAt: 2 }));
     const journalEntries = [buildJournalEntry({ id: 'entry', text: 'restored', updatedAt })];
 
     mergeRows(database, buildBackup({ journalEntries }));
@@ -44,7 +44,7 @@ describe.each([
 
 it('keeps an entry that the backup lacks', () => {
   const storedEntry = buildJournalEntry();
-  insertJournalEntry(database, storedEntry);
+  saveJournalEntry(database, storedEntry);
 
   mergeRows(database, buildBackup({ journalEntries: [buildJournalEntry()] }));
 
@@ -63,7 +63,7 @@ it('makes a restored entry searchable', () => {
 it('counts added, updated and unchanged rows across the tables', () => {
   saveEvent(database, buildEvent({ id: 'updated', updatedAt: 1 }));
   saveAnalysis(database, buildAnalysis({ id: 'unchanged' }));
-  insertJournalEntry(database, buildJournalEntry({ id: 'unchanged' }));
+  saveJournalEntry(database, buildJournalEntry({ id: 'unchanged' }));
   const backup = buildBackup({
     events: [buildEvent(), buildEvent({ id: 'updated', updatedAt: 2 })],
     analyses: [buildAnalysis(), buildAnalysis({ id: 'unchanged' })],

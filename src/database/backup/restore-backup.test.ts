@@ -6,7 +6,7 @@ import { DELHI, LONDON } from '../../../test/support/cities';
 import { createTestDatabase } from '../../../test/support/test-database';
 import type { Database } from '../database';
 import { listJournalDrafts, saveJournalDraft } from '../journal-drafts';
-import { insertJournalEntry } from '../journal-entries';
+import { saveJournalEntry } from '../journal-entries';
 import { getProfile, saveProfile } from '../profile';
 import { getSettings, updateSettings } from '../settings';
 import { type Backup, backupSchema } from './backup-schema';
@@ -141,7 +141,7 @@ it.each([
   { action: 'skips', age: 'older', updatedAt: 1, expectedCount: 0 },
   { action: 'adds', age: 'newer', updatedAt: 3, expectedCount: 1 },
 ])('$action a draft that is $age than its stored entry', ({ updatedAt, expectedCount }) => {
-  insertJournalEntry(database, buildJournalEntry({ id: 'entry', updatedAt: 2 }));
+  saveJournalEntry(database, buildJournalEntry({ id: 'entry', updatedAt: 2 }));
 
   restoreFixture({ journalDrafts: [buildJournalDraft({ entryId: 'entry', updatedAt })] });
 

@@ -7,7 +7,7 @@ import {
   type Interval,
 } from '../time/instant';
 import { MS_PER_YEAR } from './dasha';
-import { SATURN_STAYS, TABULATED_INTERVAL } from './saturn-stays';
+import { SATURN_TRANSITS, TABULATED_INTERVAL } from './saturn-transits';
 import { getHouse } from './zodiac';
 
 export const SADE_SATI_PHASES = ['rising', 'peak', 'setting'] as const;
@@ -60,7 +60,7 @@ export const HOUSE_BY_PHASE: Record<SadeSatiPhase, number> = { rising: 12, peak:
 const CYCLE_SEPARATION_MS = 2 * MS_PER_YEAR;
 
 function listTransits(moonSign: number): SadeSatiTransit[] {
-  return SATURN_STAYS.flatMap(({ sign, start, end }) => {
+  return SATURN_TRANSITS.flatMap(({ sign, start, end }) => {
     const phase = SADE_SATI_PHASES.find(
       (name) => HOUSE_BY_PHASE[name] === getHouse(sign, moonSign),
     );

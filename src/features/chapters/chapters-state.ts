@@ -4,7 +4,7 @@ import { listAlternativeSadeSatis } from '../../domain/chart/birth-time-uncertai
 import { getCycleAt } from '../../domain/chart/dasha';
 import { getLifetime } from '../../domain/chart/lifetime';
 import { computeSadeSati, listSadeSatiCycles } from '../../domain/chart/sade-sati';
-import { SATURN_STAYS } from '../../domain/chart/saturn-stays';
+import { SATURN_TRANSITS } from '../../domain/chart/saturn-transits';
 import { containsInstant, MS_PER_DAY } from '../../domain/time/instant';
 import { currentMinuteAtom } from '../../state/clock';
 import { moonSignAtom } from '../../state/moon-sign';
@@ -22,7 +22,7 @@ import {
 export const coarseInstantAtom = atom((get) => {
   const now = get(currentMinuteAtom);
   const dayStart = Math.floor(now / MS_PER_DAY) * MS_PER_DAY;
-  const saturnStay = SATURN_STAYS.find((stay) => containsInstant(stay, now));
+  const saturnStay = SATURN_TRANSITS.find((stay) => containsInstant(stay, now));
   return Math.max(dayStart, get(currentAntardashaAtom).start, saturnStay?.start ?? dayStart);
 });
 

@@ -62,10 +62,10 @@ describe('table', () => {
 
 describe('style', () => {
   it('keeps the South Indian style after a relaunch', async () => {
-    const { user, relaunch } = await openChart();
+    const { user, relaunchApp } = await openChart();
     await user.press(getOption('South'));
 
-    await relaunch();
+    await relaunchApp();
     await pressButton(user, 'Chart');
 
     expect(screen.getByRole('img', { name: /^South Indian birth chart/ })).toBeOnTheScreen();

@@ -8,8 +8,8 @@ import { openTab, pressButton } from '../../../test/support/press-button';
 import type { RenderedApp } from '../../../test/support/render-app';
 import { listJournalDrafts, saveJournalDrafts } from '../../database/journal-drafts';
 
-async function relaunchJournal({ relaunch, user }: RenderedApp) {
-  await relaunch();
+async function relaunchJournal({ relaunchApp, user }: RenderedApp) {
+  await relaunchApp();
   await openTab(user, 'Journal');
 }
 

@@ -38,10 +38,10 @@ describe('reminders', () => {
   });
 
   it('schedules a pending reminder again at launch, to restore it after a force stop', async () => {
-    const { services, relaunch } = await renderApp({ events: [EVENT] });
+    const { services, relaunchApp } = await renderApp({ events: [EVENT] });
     const scheduleSpy = jest.spyOn(services.notificationScheduler, 'scheduleNotification');
 
-    await relaunch();
+    await relaunchApp();
 
     expect(scheduleSpy).toHaveBeenCalledTimes(1);
   });

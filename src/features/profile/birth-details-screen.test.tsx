@@ -86,12 +86,12 @@ describe('a birth date before 1970', () => {
   it.each(['Pacific/Pago_Pago', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'])(
     'is unchanged after saving and reopening in %s',
     async (timeZone) => {
-      const { relaunch, user } = await renderApp({ profile: null, timeZone });
+      const { relaunchApp, user } = await renderApp({ profile: null, timeZone });
       await enterBirthDetails(user, { date: '1969-07-15', time: '00:05' });
       await pressButton(user, 'Save and continue');
       await pressButton(user, 'Skip for now');
 
-      await relaunch();
+      await relaunchApp();
       await pressButton(user, 'Settings');
       await pressButton(user, /^Edit birth details/);
 

@@ -14,7 +14,7 @@ async function renderFailedMigration() {
   const app = await renderApp({ services: { logError: jest.fn() } });
   app.database.run(sql`DELETE FROM __drizzle_migrations`);
   const archiveDatabase = jest.spyOn(app.services, 'archiveDatabase');
-  await app.relaunch();
+  await app.relaunchApp();
   return { ...app, archiveDatabase };
 }
 
@@ -35,9 +35,9 @@ it('keeps the data when a migration fails', async () => {
 });
 
 it('opens the app when a retry succeeds', async () => {
-  const { relaunch, services, user } = await renderApp();
+  const { relaunchApp, services, user } = await renderApp();
   jest.spyOn(services, 'openDatabase').mockRejectedValueOnce(createInjectedFailure('openDatabase'));
-  await relaunch();
+  await relaunchApp();
 
   await pressButton(user, 'Try again');
 

@@ -6,7 +6,7 @@ import { FONT_FAMILY } from '../../ui/typography';
 import { CARD_WIDTH, useCardScale } from './card-size';
 
 /** The left edge of left-aligned text, in card units. */
-export const CARD_MARGIN = 30;
+const CARD_MARGIN = 30;
 
 /** Sizes are in card units. */
 const VARIANTS = {

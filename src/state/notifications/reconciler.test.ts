@@ -21,7 +21,7 @@ describe('reconciling reminders', () => {
   it('schedules nothing without permission', async () => {
     const app = await startReconciler({ events: [EVENT], notificationPermission: 'denied' });
 
-    expect(app.getScheduled()).toEqual([]);
+    expect(app.getScheduledNotifications()).toEqual([]);
   });
 
   it('schedules on foreground once permission is granted', async () => {
@@ -30,56 +30,64 @@ describe('reconciling reminders', () => {
     app.scheduler.setPermission('granted');
     await app.returnToForeground();
 
-    expect(app.getScheduled()).toMatchObject([{ deliveryInstant: REMINDER_INSTANT }]);
+    expect(app.getScheduledNotifications()).toMatchObject([{ deliveryInstant: REMINDER_INSTANT }]);
   });
 
   it('schedules the nearest 60 of 65 reminders', async () => {
-    const { getScheduled } = await startReconciler({ events: buildHourlyEvents(65).reverse() });
+    const { getScheduledNotifications } = await startReconciler({
+      events: buildHourlyEvents(65).reverse(),
+    });
 
-    expect(getScheduled().map(({ title }) => title)).toEqual(
+    expect(getScheduledNotifications().map(({ title }) => title)).toEqual(
       createRange(60).map((index) => `Event ${index + 1}`),
     );
   });
 
   it('schedules the 61st reminder when the first is delivered', async () => {
-    const { getScheduled } = await startReconciler({ events: buildHourlyEvents(65) });
+    const { getScheduledNotifications } = await startReconciler({ events: buildHourlyEvents(65) });
 
     jest.setSystemTime(REMINDER_INSTANT);
     await jest.advanceTimersByTimeAsync(2 * MS_PER_SECOND);
 
-    expect(getScheduled().at(-1)?.title).toBe('Event 61');
+    expect(getScheduledNotifications().at(-1)?.title).toBe('Event 61');
   });
 
   it('asks to open the app in the last reminder that fits', async () => {
-    const { getScheduled } = await startReconciler({ events: buildHourlyEvents(65) });
+    const { getScheduledNotifications } = await startReconciler({ events: buildHourlyEvents(65) });
 
-    expect(getScheduled().at(-1)?.body).toMatch(/Open the app to keep your reminders coming\.$/);
+    expect(getScheduledNotifications().at(-1)?.body).toMatch(
+      /Open the app to keep your reminders coming\.$/,
+    );
   });
 
   it.each([-1000, 1000])('keeps a pending reminder %d ms from its delivery', async (offsetMs) => {
     const app = await startReconciler({ events: [EVENT] });
-    jest.spyOn(app.scheduler, 'listPendingNotifications').mockResolvedValue(app.getScheduled());
+    jest
+      .spyOn(app.scheduler, 'listPendingNotifications')
+      .mockResolvedValue(app.getScheduledNotifications());
 
     jest.setSystemTime(REMINDER_INSTANT + offsetMs);
     await app.returnToForeground();
 
-    expect(app.getScheduled()).toHaveLength(1);
+    expect(app.getScheduledNotifications()).toHaveLength(1);
   });
 
   it('cancels a reminder that is still pending a day after it was due', async () => {
     const app = await startReconciler({ events: [EVENT] });
-    jest.spyOn(app.scheduler, 'listPendingNotifications').mockResolvedValue(app.getScheduled());
+    jest
+      .spyOn(app.scheduler, 'listPendingNotifications')
+      .mockResolvedValue(app.getScheduledNotifications());
 
     jest.setSystemTime(REMINDER_INSTANT + MS_PER_DAY);
     await app.returnToForeground();
 
-    expect(app.getScheduled()).toEqual([]);
+    expect(app.getScheduledNotifications()).toEqual([]);
   });
 
   it('does not schedule a reminder that could pass during the native call', async () => {
     const app = await startReconciler({ events: [EVENT], now: REMINDER_INSTANT - 500 });
 
-    expect(app.getScheduled()).toEqual([]);
+    expect(app.getScheduledNotifications()).toEqual([]);
   });
 
   it('does not schedule an unchanged reminder again', async () => {
@@ -92,7 +100,7 @@ describe('reconciling reminders', () => {
   });
 
   it('cancels a reminder whose event is deleted while it is being scheduled', async () => {
-    const { store, scheduler, getScheduled } = await startReconciler();
+    const { store, scheduler, getScheduledNotifications } = await startReconciler();
     const { scheduleNotification } = scheduler;
     jest.spyOn(scheduler, 'scheduleNotification').mockImplementation(async (notification) => {
       await new Promise((resolve) => setTimeout(resolve, MS_PER_SECOND));
@@ -104,28 +112,31 @@ describe('reconciling reminders', () => {
     store.set(deleteEventAtom, EVENT.id);
     await jest.advanceTimersByTimeAsync(2 * MS_PER_SECOND);
 
-    expect(getScheduled()).toEqual([]);
+    expect(getScheduledNotifications()).toEqual([]);
   });
 
   it('schedules the reminders of restored events', async () => {
-    const { store, database, getScheduled } = await startReconciler({ profile: null });
+    const { store, database, getScheduledNotifications } = await startReconciler({ profile: null });
 
     saveEvent(database, EVENT);
     store.set(refreshAllTablesAtom);
     await waitForReconciliation();
 
-    expect(getScheduled()).toHaveLength(1);
+    expect(getScheduledNotifications()).toHaveLength(1);
   });
 
   it('cancels every notification after a reset', async () => {
     const settings = buildAlertSettings({ rahuKaal: true, chapterChanges: true });
-    const { store, database, getScheduled } = await startReconciler({ events: [EVENT], settings });
+    const { store, database, getScheduledNotifications } = await startReconciler({
+      events: [EVENT],
+      settings,
+    });
 
     deleteAllData(database);
     store.set(refreshAllTablesAtom);
     await waitForReconciliation();
 
-    expect(getScheduled()).toEqual([]);
+    expect(getScheduledNotifications()).toEqual([]);
   });
 
   it('keeps the instant and rewrites the time after a change of time zone', async () => {
@@ -134,7 +145,7 @@ describe('reconciling reminders', () => {
     app.store.set(selectManualCityAtom, LONDON);
     await waitForReconciliation();
 
-    expect(app.getScheduled()).toMatchObject([
+    expect(app.getScheduledNotifications()).toMatchObject([
       { deliveryInstant: REMINDER_INSTANT, body: expect.stringContaining('4:30\u00A0am') },
     ]);
   });

@@ -2,7 +2,7 @@ import referenceIngresses from '../../../test/fixtures/saturn-ingresses.json';
 import { computeSiderealLongitude } from '../astronomy/ephemeris';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/instant';
 import ingresses from './saturn-ingresses.generated.json';
-import { SATURN_STAYS } from './saturn-stays';
+import { SATURN_TRANSITS } from './saturn-transits';
 import { getSign } from './zodiac';
 
 function computeSaturnSign(instant) {
@@ -26,7 +26,7 @@ describe('the table of Saturn ingresses', () => {
 
   // After a change to the ephemeris, run `npm run generate:saturn-ingresses`.
   it('agrees with computeSiderealLongitude at the first and last second of each transit', () => {
-    const mismatchedTransits = SATURN_STAYS.filter(
+    const mismatchedTransits = SATURN_TRANSITS.filter(
       ({ sign, start, end }) =>
         computeSaturnSign(start) !== sign || computeSaturnSign(end - MS_PER_SECOND) !== sign,
     );

@@ -17,7 +17,7 @@ interface SaturnTransit extends Interval {
 const INGRESSES: readonly SaturnIngress[] = saturnIngresses;
 
 /** The intervals between consecutive ingresses, in time order. */
-export const SATURN_STAYS: readonly SaturnTransit[] = INGRESSES.slice(0, -1).map(
+export const SATURN_TRANSITS: readonly SaturnTransit[] = INGRESSES.slice(0, -1).map(
   (ingress, index) => ({
     sign: ingress.sign,
     start: ingress.instant,
@@ -25,7 +25,7 @@ export const SATURN_STAYS: readonly SaturnTransit[] = INGRESSES.slice(0, -1).map
   }),
 );
 
-/** The interval that SATURN_STAYS covers. */
+/** The interval that SATURN_TRANSITS covers. */
 export const TABULATED_INTERVAL: Interval = {
   start: getItem(INGRESSES, 0).instant,
   end: getItem(INGRESSES, INGRESSES.length - 1).instant,
