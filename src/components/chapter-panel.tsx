@@ -10,7 +10,7 @@ import type { TimeFormatter } from '../i18n/time-formatter';
 import { GradientCard } from '../ui/gradient-card';
 import { Icon } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
-import { PlanetOrb } from '../ui/planet-orb';
+import { PanelOrb } from '../ui/panel-orb';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import type { TextVariant } from '../ui/typography';
@@ -46,7 +46,7 @@ export function ChapterPanel({
             </Text>
             <Text color="textSecondary">{t(`chapters.mahadashas.${mahadasha.lord}.theme`)}</Text>
           </Column>
-          <PlanetOrb planet={mahadasha.lord} size={56} />
+          <PanelOrb planet={mahadasha.lord} />
         </Row>
         <DashaProgress
           label={t('chapters.mahadashaName', { planet: mahadashaLordName })}

@@ -24,6 +24,7 @@ import { PlanetGlyph } from '../ui/planet-glyph';
 import { Text } from '../ui/text';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { SignalBadge } from './signal-badge';
 
 /** Describes the reminder as it stood when event was saved. Returns null without one. */
@@ -41,6 +42,7 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
   const { title, start, rating } = event;
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { formatTime } = useTimeFormatter();
   const today = useAtomValue(todayAtom);
   const { date } = toLocalDateTime(start, useAtomValue(timeZoneAtom));
@@ -71,7 +73,7 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
           {rating && <PlanetGlyph planet={rating.horaLord} size={18} />}
         </View>
         <Column isFlexible gap="xs">
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={hasLargeText ? 4 : 2}>
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -80,7 +82,7 @@ export const EventCard = memo(function EventCard({ event }: { event: PlannedEven
               rating && getHoraName(rating.horaLord),
             ])}
           </Text>
-          <Row gap="sm" style={styles.status}>
+          <Row gap="sm" isWrapping={hasLargeText} style={styles.status}>
             {rating ? (
               <SignalBadge segment={rating} />
             ) : (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MoonFactors } from '../domain/timing/moon-factors';
 import type { ScoredSegment } from '../domain/timing/score';
@@ -9,6 +9,9 @@ import { Text } from '../ui/text';
 import { SPACING, useTheme } from '../ui/theme';
 import { FONT_FAMILY } from '../ui/typography';
 import { type FactorRow, listMoonRows, listScoreRows } from './factor-rows';
+
+/** Fits the longest word of a label. The value wraps below a label that would be narrower. */
+const MINIMUM_LABEL_WIDTH = 100;
 
 interface FactorListProps {
   segment: ScoredSegment;
@@ -41,12 +44,13 @@ function FactorListItem({
   isTotal,
 }: FactorRow & { isTotal?: boolean }): ReactElement {
   const { colors } = useTheme();
+  const flexBasis = MINIMUM_LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row accessible role="listitem" gap="md" style={[styles.row, { borderColor: colors.border }]}>
-      <Text variant="labelStrong" style={[styles.label, !isTotal && styles.regular]}>
+    <Row accessible role="listitem" isWrapping style={[styles.row, { borderColor: colors.border }]}>
+      <Text variant="labelStrong" style={[styles.label, { flexBasis }, !isTotal && styles.regular]}>
         {label}
       </Text>
-      <Text variant="labelStrong" color={color} isTabular>
+      <Text variant="labelStrong" color={color} isTabular style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -56,7 +60,8 @@ function FactorListItem({
 const styles = StyleSheet.create({
   // Cancels the last row's padding, so that the gap below matches the gap above.
   list: { marginBottom: -SPACING.sm },
-  row: { paddingVertical: SPACING.sm, borderTopWidth: 1 },
-  label: { flex: 1 },
+  row: { columnGap: SPACING.md, paddingVertical: SPACING.sm, borderTopWidth: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { marginLeft: 'auto' },
   regular: { fontFamily: FONT_FAMILY.regular },
 });

@@ -20,7 +20,7 @@ import { Button } from '../ui/button';
 import { Column, Row } from '../ui/layout';
 import { PlanetAvatar } from '../ui/planet-glyph';
 import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
+import { LARGE_FONT_SCALE, Text } from '../ui/text';
 import { FactorGlossaryLinks } from './factor-sheet';
 import { GuidanceNote } from './guidance-note';
 import { HoraActions } from './hora-actions';
@@ -118,7 +118,12 @@ function AddEventFooter({ hora, segment, onAdd }: AddEventFooterProps): ReactEle
         onPress={() => segment && onAdd(segment)}
       />
       {note !== null && (
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
           {note}
         </Text>
       )}

@@ -7,14 +7,14 @@ import { t } from '../i18n/i18n';
 import { getPlanetName } from '../i18n/names';
 import { useTimeFormatter } from '../state/time-formatter';
 import { PlanetAvatar } from '../ui/planet-glyph';
-import { LARGE_FONT_SCALE, Text } from '../ui/text';
-import { RADIUS, SPACING, useTheme } from '../ui/theme';
+import { Text } from '../ui/text';
+import { NARROW_WINDOW_WIDTH, RADIUS, SPACING, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { listHoraRatings } from './hora-ratings';
 
 /** The height of a row whose text does not wrap. */
 export const HORA_ROW_HEIGHT = 62;
-const NARROW_WINDOW_WIDTH = 360;
 
 interface HoraRowProps {
   hora: ScoredHora;
@@ -32,7 +32,7 @@ export const HoraRow = memo(function HoraRow({
   const { colors } = useTheme();
   const { formatShortTime, formatTimeRange } = useTimeFormatter();
   const { fontScale, width } = useWindowDimensions();
-  const isStacked = fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const hasAvatar = !isStacked && width >= NARROW_WINDOW_WIDTH;
   const planetName = getPlanetName(hora.lord);
   const ratings = listHoraRatings(hora, formatShortTime);

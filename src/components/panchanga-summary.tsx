@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getItem } from '../domain/array';
 import type { CivilDate } from '../domain/time/civil-date';
@@ -16,10 +10,10 @@ import { t } from '../i18n/i18n';
 import { getElementName, getPhaseName } from '../i18n/panchanga-names';
 import { Card, Divider } from '../ui/card';
 import { Row } from '../ui/layout';
-import { LARGE_FONT_SCALE, Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { AlmanacMoon } from './almanac-moon';
-import { GlossaryTerm, type Term } from './glossary-term';
+import { GlossaryFact } from './glossary-fact';
 import { PANCHANGA_TERMS } from './panchanga-terms';
 import { useAlmanacTime } from './use-almanac-time';
 
@@ -31,16 +25,24 @@ interface PanchangaSummaryProps {
 
 /** A card with the Moon's phase and the first entry of each panchanga element of almanac. */
 export function PanchangaSummary({ date, almanac, latitude }: PanchangaSummaryProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const phaseName = getPhaseName(getItem(almanac.tithi, 0).ordinal);
+  const formatTime = useAlmanacTime(date);
+
+  function describeElement(kind: keyof Panchanga): { value: string; detail: string } {
+    const { ordinal, end } = getItem(almanac[kind], 0);
+    return {
+      value: getElementName(kind, ordinal),
+      detail: t('almanac.until', { time: formatTime(end) }),
+    };
+  }
+
   return (
     <Card>
       <Row gap="lg">
         <AlmanacMoon almanac={almanac} latitude={latitude} size={60} />
-        <ElementSummary
-          date={date}
-          almanac={almanac}
-          kind="tithi"
+        <GlossaryFact
+          {...describeElement('tithi')}
           term="tithi"
           label={joinDetails([phaseName, t('almanac.elements.tithi.term')])}
           style={styles.tithi}
@@ -49,14 +51,12 @@ export function PanchangaSummary({ date, almanac, latitude }: PanchangaSummaryPr
       <Divider />
       <View style={styles.grid}>
         {PANCHANGA_TERMS.filter(({ kind }) => kind !== 'tithi').map(({ kind, term }) => (
-          <ElementSummary
+          <GlossaryFact
             key={kind}
-            date={date}
-            almanac={almanac}
-            kind={kind}
+            {...describeElement(kind)}
             term={term}
             label={t(`almanac.elements.${kind}.${kind === 'moonSign' ? 'label' : 'term'}`)}
-            style={[styles.cell, { width: fontScale < LARGE_FONT_SCALE ? '50%' : '100%' }]}
+            style={[styles.cell, { width: hasLargeText ? '100%' : '50%' }]}
           />
         ))}
       </View>
@@ -64,40 +64,8 @@ export function PanchangaSummary({ date, almanac, latitude }: PanchangaSummaryPr
   );
 }
 
-interface ElementSummaryProps extends Omit<PanchangaSummaryProps, 'latitude'> {
-  kind: keyof Panchanga;
-  term: Term;
-  label: string;
-  style: StyleProp<ViewStyle>;
-}
-
-function ElementSummary({
-  date,
-  almanac,
-  kind,
-  term,
-  label,
-  style,
-}: ElementSummaryProps): ReactElement {
-  const formatTime = useAlmanacTime(date);
-  const { ordinal, end } = getItem(almanac[kind], 0);
-  const name = getElementName(kind, ordinal);
-  const endText = t('almanac.until', { time: formatTime(end) });
-  return (
-    <GlossaryTerm term={term} accessibilityLabel={`${label}: ${name}, ${endText}`} style={style}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="subheading">{name}</Text>
-      <Text variant="caption" color="textSecondary">
-        {endText}
-      </Text>
-    </GlossaryTerm>
-  );
-}
-
 const styles = StyleSheet.create({
   tithi: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { justifyContent: 'flex-start', paddingRight: SPACING.xs },
+  cell: { paddingRight: SPACING.xs },
 });

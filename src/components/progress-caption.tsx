@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../ui/layout';
+import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { SPACING } from '../ui/theme';
 
 interface ProgressCaptionProps {
   rangeText: string;
@@ -10,13 +12,17 @@ interface ProgressCaptionProps {
 
 export function ProgressCaption({ rangeText, percentText }: ProgressCaptionProps): ReactElement {
   return (
-    <Row gap="sm">
-      <Column isFlexible>
-        <Text variant="caption" color="textSecondary">
-          {rangeText}
-        </Text>
-      </Column>
+    <Row isJustified isWrapping style={styles.row}>
+      <Text variant="caption" color="textSecondary" style={styles.range}>
+        {rangeText}
+      </Text>
+
       <Text variant="captionStrong">{percentText}</Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.sm },
+  range: { flexShrink: 1 },
+});

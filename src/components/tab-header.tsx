@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Diamond from 'lucide-react-native/icons/diamond';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { t } from '../i18n/i18n';
 import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
-import { SPACING } from '../ui/theme';
+import { NARROW_WINDOW_WIDTH, SPACING } from '../ui/theme';
+import { useHasLargeText } from '../ui/use-has-large-text';
 
 export function TabHeader({ title }: { title: string }): ReactElement {
   return (
@@ -23,10 +24,12 @@ export function TabHeader({ title }: { title: string }): ReactElement {
 
 export const HeaderActions = memo(function HeaderActions(): ReactElement {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="xs" style={styles.actions}>
       <IconButton
-        showsLabel
+        showsLabel={!hasLargeText || width >= NARROW_WINDOW_WIDTH}
         icon={Diamond}
         label={t('navigation.chartButton')}
         onPress={() => navigation.navigate('Chart')}

@@ -44,5 +44,11 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: RADIUS.input },
   content: { gap: 2 },
-  action: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  // The margins cancel the padding, so the spacing is the same when the label wraps.
+  action: {
+    alignSelf: 'flex-start',
+    paddingVertical: SPACING.md,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.md,
+  },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from './chip';
 import { Row } from './layout';
-import { SCREEN_MARGIN, SPACING } from './theme';
+import { ScrollRow } from './scroll-row';
+import { SPACING } from './theme';
 
 export interface SingleChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -25,36 +26,25 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable = false,
 }: ChipGroupProps<Value>): ReactElement {
-  const chips = (
-    <Row role="radiogroup" aria-label={label} isWrapping={!isScrollable} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
-  );
-  if (!isScrollable) {
-    return chips;
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
-    >
+  const chips = options.map((option) => (
+    <Chip
+      key={option.label}
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  return isScrollable ? (
+    <ScrollRow role="radiogroup" aria-label={label}>
       {chips}
-    </ScrollView>
+    </ScrollRow>
+  ) : (
+    <Row role="radiogroup" aria-label={label} isWrapping style={styles.chips}>
+      {chips}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   chips: { columnGap: SPACING.sm },
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
-  scrollContent: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -30,6 +30,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
 
 const styles = StyleSheet.create({
   chip: {
+    marginVertical: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm - 1,
     borderRadius: RADIUS.pill,

@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Column gap="md">
-      <Row isJustified gap="sm">
+      <Row isJustified isWrapping gap="sm">
         <Text role="heading" variant="subheading" style={styles.title}>
           {title}
         </Text>

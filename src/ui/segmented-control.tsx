@@ -9,6 +9,7 @@ import { Touchable } from './touchable';
 const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,7 +37,7 @@ export function SegmentedControl<Value>({
           <Touchable
             key={option.label}
             role="radio"
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             hasHaptic
             onPress={() => onChange(option.value)}
@@ -60,12 +61,12 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.input },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.input },
   target: { flexGrow: 1, flexShrink: 1, padding: TRACK_PADDING },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.input - TRACK_PADDING,
   },
   selected: { boxShadow: '0 1px 3px #1E1A2E29' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, Switch, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, Switch, type ViewStyle } from 'react-native';
 
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Text } from './text';
 import { LIGHT_THEME, MINIMUM_TOUCH_SIZE, useTheme } from './theme';
 
@@ -23,15 +23,21 @@ export function SwitchRow({
   const { colors, isDark } = useTheme();
   const offColor = `${colors.textSecondary}59`;
   return (
-    <Row gap="md" style={[styles.row, style]}>
-      <Column isFlexible>
+    <Row gap="md" style={style}>
+      {/* Extends the touch target. Screen readers and keyboards operate the Switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
         <Text variant="bodyMedium">{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
-      </Column>
+      </Pressable>
       <Switch
         accessibilityLabel={label}
         value={value}
@@ -48,5 +54,5 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MINIMUM_TOUCH_SIZE },
+  label: { flex: 1, minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center' },
 });

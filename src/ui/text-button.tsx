@@ -32,6 +32,6 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
   label: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ const REDUCED_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   heading: 1.6,
   quote: 1.6,
+  subheading: 1.75,
 };
 
 interface TextProps extends NativeTextProps {

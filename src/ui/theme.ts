@@ -7,6 +7,9 @@ import type { Signal } from '../domain/timing/score';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
 export const RADIUS = { input: 14, card: 18, sheet: 28, pill: 999 } as const;
 export const SCREEN_MARGIN = 20;
+
+/** Below this window width, layouts drop decoration and spacing to keep text on one line. */
+export const NARROW_WINDOW_WIDTH = 360;
 export const MINIMUM_TOUCH_SIZE = 44;
 
 /** Text colour tokens. Each has a contrast of at least 4.5:1 on background and surface. */

@@ -12,7 +12,7 @@ async function addEventTwentyMinutesAhead() {
   await openNewEventForm(app.user);
   await enterEventTitle(app.user, 'Interview');
   await pickTime(app.user, 'Time', '13:20');
-  await selectOption(app.user, 'Reminder', '15');
+  await selectOption(app.user, 'Reminder', '15 min before');
   await pressButton(app.user, 'Save event');
   return app;
 }

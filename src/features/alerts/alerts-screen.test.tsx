@@ -29,6 +29,15 @@ describe('Alerts', () => {
     expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(4);
   });
 
+  it('switches an alert on when its label is pressed', async () => {
+    const { user, advanceTime } = await renderAlerts();
+
+    await user.press(screen.getByText('Morning summary'));
+    await advanceTime(MS_PER_SECOND);
+
+    expect(screen.getByRole('switch', { name: 'Morning summary' })).toBeChecked();
+  });
+
   it('asks for permission and shows the next alert when one is switched on', async () => {
     const { toggleAlert } = await renderAlerts({ notificationPermission: 'undetermined' });
 

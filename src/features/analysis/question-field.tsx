@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAXIMUM_QUESTION_LENGTH } from '../../database/limits';
 import { t } from '../../i18n/i18n';
 import { Column } from '../../ui/layout';
+import { ScrollRow } from '../../ui/scroll-row';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { RADIUS, SCREEN_MARGIN, SPACING, useTheme } from '../../ui/theme';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 export const EXAMPLE_QUESTIONS = t('analysis.form.examples', { returnObjects: true });
@@ -41,13 +42,7 @@ export function QuestionField({ value, error, onChange }: QuestionFieldProps): R
 function ExampleQuestions({ onSelect }: { onSelect(question: string): void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
-    >
+    <ScrollRow>
       {EXAMPLE_QUESTIONS.map((question) => (
         <Touchable
           key={question}
@@ -61,13 +56,11 @@ function ExampleQuestions({ onSelect }: { onSelect(question: string): void }): R
           </View>
         </Touchable>
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
-  scrollContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   example: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -18,6 +18,7 @@ import {
   currentSadeSatiCycleAtom,
   sadeSatiAtom,
 } from './chapters-state';
+import { usePeriodFormatter } from './period-formatter';
 import { SadeSatiProgress } from './sade-sati-progress';
 
 function useSummary(state: SadeSatiState): string {
@@ -44,6 +45,7 @@ function useSummary(state: SadeSatiState): string {
 export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
   const state = useAtomValue(sadeSatiAtom);
   const cycle = useAtomValue(currentSadeSatiCycleAtom);
+  const { formatDateRange } = usePeriodFormatter();
   const summary = useSummary(state);
   const status = t(`sadeSati.statuses.${state.status}`);
   const phaseTitle = state.phase && t(`sadeSati.phases.${state.phase}.title`);
@@ -70,7 +72,15 @@ export function SadeSatiCard({ onPress }: { onPress?(): void }): ReactElement {
   const progress =
     state.elapsedPercent !== null &&
     t('chapters.percent', { percent: Math.floor(state.elapsedPercent) });
-  const labelParts = [t('sadeSati.title'), status, phaseTitle, progress, summary, ...alternatives];
+  const labelParts = [
+    t('sadeSati.title'),
+    status,
+    phaseTitle,
+    progress,
+    cycle && formatDateRange(cycle),
+    summary,
+    ...alternatives,
+  ];
   return (
     <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
       {card}

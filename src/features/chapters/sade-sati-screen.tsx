@@ -12,7 +12,7 @@ import { moonSignAtom } from '../../state/moon-sign';
 import { ListCard } from '../../ui/card';
 import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
-import { PlanetOrb } from '../../ui/planet-orb';
+import { PanelOrb } from '../../ui/panel-orb';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -47,7 +47,7 @@ function Introduction({ moonSign }: { moonSign: number }): ReactElement {
             {t('sadeSati.headline')}
           </Text>
         </Column>
-        <PlanetOrb planet="saturn" size={52} />
+        <PanelOrb planet="saturn" />
       </Row>
       <Text color="textSecondary">
         {t('sadeSati.introduction', { sign: getSignName(moonSign) })}

@@ -11,6 +11,9 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { DivisionalChart } from './chart-state';
 
+/** Keeps 'Sagittarius Moon', which has a no-break space, within a window 320 wide. */
+const MAXIMUM_HEADLINE_SCALE = 1.4;
+
 export function ChartHeading({ chart }: { chart: DivisionalChart }): ReactElement {
   const { name, birth } = useAtomValue(profileAtom);
   const { ascendant, division, placements, utcOffsetSeconds } = chart;
@@ -32,7 +35,7 @@ export function ChartHeading({ chart }: { chart: DivisionalChart }): ReactElemen
           ? t('chart.ownerWithoutName', { chartName })
           : t('chart.owner', { name, chartName })}
       </Text>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={MAXIMUM_HEADLINE_SCALE}>
         {ascendant
           ? t('chart.headline', { ascendant: getSignName(ascendant.sign), moonSign })
           : t('chart.headlineWithoutTime', { moonSign })}

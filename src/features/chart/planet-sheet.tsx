@@ -12,7 +12,7 @@ import { ListCard } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
 import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
-import { PlanetOrb } from '../../ui/planet-orb';
+import { PanelOrb } from '../../ui/panel-orb';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -65,7 +65,7 @@ export function PlanetSheet({
         <Column isFlexible>
           <Text variant="subheading">{t(`chart.placements.planets.${planet}.meaning`)}</Text>
         </Column>
-        <PlanetOrb planet={planet} size={52} />
+        <PanelOrb planet={planet} />
       </GradientCard>
       {isNavamsa && <Banner message={t('chart.detail.navamsaNote')} />}
       {planet === 'moon' && chart.ascendant === null && (

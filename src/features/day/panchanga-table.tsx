@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlossaryTerm } from '../../components/glossary-term';
 import { PANCHANGA_TERMS } from '../../components/panchanga-terms';
@@ -12,8 +12,9 @@ import { getElementName } from '../../i18n/panchanga-names';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { LARGE_FONT_SCALE, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 interface PanchangaTableProps {
   date: CivilDate;
@@ -23,7 +24,7 @@ interface PanchangaTableProps {
 /** One row per panchanga element, with each of its entries and their end times. */
 export function PanchangaTable({ date, almanac }: PanchangaTableProps): ReactElement {
   const formatTime = useAlmanacTime(date);
-  const isHorizontal = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+  const isHorizontal = !useHasLargeText();
   return (
     <ListCard>
       {PANCHANGA_TERMS.map(({ kind, term }) => {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlossaryTerm } from '../../components/glossary-term';
 import type { InauspiciousPeriodName } from '../../domain/timing/inauspicious-period';
@@ -9,8 +9,9 @@ import { useTimeFormatter } from '../../state/time-formatter';
 import { Card } from '../../ui/card';
 import { Hatching } from '../../ui/hatching';
 import { Column } from '../../ui/layout';
-import { LARGE_FONT_SCALE, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 /** A card with the times of day's three inauspicious periods and of its Abhijit. */
 export const SpecialPeriods = memo(function SpecialPeriods({
@@ -39,14 +40,14 @@ interface SpecialPeriodProps {
 
 function SpecialPeriod({ term, times }: SpecialPeriodProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const name = t(`glossary.terms.${term}.name`);
   const tone = term === 'abhijit' ? 'supportive' : 'care';
   return (
     <GlossaryTerm
       term={term}
       accessibilityLabel={`${name}: ${times}`}
-      style={[styles.period, { width: fontScale < LARGE_FONT_SCALE ? '50%' : '100%' }]}
+      style={[styles.period, { width: hasLargeText ? '100%' : '50%' }]}
     >
       <View
         style={[

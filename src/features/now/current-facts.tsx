@@ -2,7 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { GlossaryTerm, type Term } from '../../components/glossary-term';
+import { GlossaryFact } from '../../components/glossary-fact';
 import { containsInstant } from '../../domain/time/instant';
 import { formatCivilDate, joinAlternatives } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
@@ -16,8 +16,8 @@ import { timeFormatterAtom, useTimeFormatter } from '../../state/time-formatter'
 import type { CurrentTiming } from '../../state/timing';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { LARGE_FONT_SCALE, Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { NARROW_WINDOW_WIDTH, SPACING, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 const mahadashaEndTextAtom = atom((get) => {
   const { end } = get(currentMahadashaAtom);
@@ -35,7 +35,8 @@ export function CurrentFacts({
 }): ReactElement {
   const { colors } = useTheme();
   const { formatTime } = useTimeFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const mahadasha = useAtomValue(currentMahadashaAtom);
   const mahadashaEndText = useAtomValue(mahadashaEndTextAtom);
   const alternativeLords = useAtomValue(alternativeMahadashaLordsAtom);
@@ -45,22 +46,28 @@ export function CurrentFacts({
 
   return (
     <>
-      <Card style={[styles.card, fontScale < LARGE_FONT_SCALE && styles.horizontal]}>
-        <Fact
+      <Card
+        style={[
+          styles.card,
+          !hasLargeText && styles.horizontal,
+          width < NARROW_WINDOW_WIDTH && styles.compact,
+        ]}
+      >
+        <GlossaryFact
           term="choghadiya"
           label={t('now.facts.choghadiya')}
           value={t(`astrology.choghadiyas.${segment.choghadiya}`)}
           detail={t('now.until', { time: formatTime(choghadiya.end) })}
         />
         {separator}
-        <Fact
+        <GlossaryFact
           term="vara"
           label={t('now.facts.dayLord')}
           value={getPlanetName(day.dayLord)}
           detail={formatCivilDate(day.date, 'weekdayName')}
         />
         {separator}
-        <Fact
+        <GlossaryFact
           term="mahadasha"
           label={t('now.facts.chapter')}
           value={getPlanetName(mahadasha.lord)}
@@ -78,34 +85,9 @@ export function CurrentFacts({
   );
 }
 
-interface FactProps {
-  term: Term;
-  label: string;
-  value: string;
-  detail: string;
-}
-
-function Fact({ term, label, value, detail }: FactProps): ReactElement {
-  return (
-    <GlossaryTerm
-      term={term}
-      accessibilityLabel={`${label}: ${value}, ${detail}`}
-      style={styles.fact}
-    >
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="subheading">{value}</Text>
-      <Text variant="caption" color="textSecondary">
-        {detail}
-      </Text>
-    </GlossaryTerm>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md, paddingHorizontal: 14, gap: 10 },
   horizontal: { flexDirection: 'row' },
+  compact: { paddingHorizontal: 10, gap: 5 },
   separator: { minWidth: 1, minHeight: 1 },
-  fact: { minWidth: 72, flexGrow: 1, flexShrink: 1, justifyContent: 'flex-start' },
 });

@@ -11,18 +11,25 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextButton } from '../../ui/text-button';
 import { useDisclosure } from '../../ui/use-disclosure';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { outlookAtom } from './outlook';
 
 export function CurrentGuidance({ timing: { segment } }: { timing: CurrentTiming }): ReactElement {
   const outlook = useAtomValue(outlookAtom);
   const sheet = useDisclosure();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Column gap="md">
       <Column>
-        <Row isJustified gap="sm">
+        <Row isJustified isWrapping={hasLargeText} gap="sm">
           <SignalBadge segment={segment} />
-          <TextButton hasChevron label={t('now.why')} onPress={sheet.open} />
+          <TextButton
+            hasChevron
+            label={t('now.why')}
+            accessibilityLabel={t('factors.sheetTitle')}
+            onPress={sheet.open}
+          />
         </Row>
         <Column gap="xs">
           <Text variant="heading">{getSegmentHeadline(segment)}</Text>

@@ -12,7 +12,7 @@ import { isDevicePositionStaleAtom } from '../../state/device-location';
 import { todayAtom } from '../../state/location';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { LARGE_FONT_SCALE, Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDisclosure } from '../../ui/use-disclosure';
@@ -21,10 +21,14 @@ export function NowHeader({ city }: { city: City }): ReactElement {
   const today = useAtomValue(todayAtom);
   const isPositionStale = useAtomValue(isDevicePositionStaleAtom);
   const sheet = useDisclosure();
+  const caption = isPositionStale
+    ? t('now.lastKnownLocation')
+    : formatCivilDate(today, 'weekdayLong');
   return (
     <Row isJustified gap="sm" style={styles.header}>
       <Touchable
         aria-label={t('now.changeLocation', { city: city.name })}
+        accessibilityValue={{ text: caption }}
         onPress={sheet.open}
         style={styles.shrinkable}
       >
@@ -34,8 +38,8 @@ export function NowHeader({ city }: { city: City }): ReactElement {
           </Text>
           <Icon source={ChevronDown} size={16} />
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {isPositionStale ? t('now.lastKnownLocation') : formatCivilDate(today, 'weekdayLong')}
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
+          {caption}
         </Text>
       </Touchable>
       <HeaderActions />

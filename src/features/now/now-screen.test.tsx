@@ -17,7 +17,7 @@ describe('guidance', () => {
   it('lists the factors of the score in the Why sheet', async () => {
     const { user } = await renderApp();
 
-    await pressButton(user, 'Why');
+    await pressButton(user, 'Why this rating');
 
     expect(screen.getByRole('listitem', { name: /Starting score/ })).toHaveTextContent(/50$/);
     expect(screen.getByRole('listitem', { name: /Labh choghadiya/ })).toHaveTextContent(/\+15$/);

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { City } from '../../domain/location';
 import type { Instant } from '../../domain/time/instant';
 import { getEventInterval } from '../../domain/timing/event-times';
+import { formatDuration } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { Field } from '../../ui/field';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -12,7 +13,11 @@ import { SPACING } from '../../ui/theme';
 import { parseDurationMinutes } from './event-form-values';
 import { useCityTimeFormatter } from './use-city-time-formatter';
 
-const PRESET_OPTIONS = ['15', '30', '60', '120'].map((value) => ({ value, label: value }));
+const PRESET_OPTIONS = ['15', '30', '60', '120'].map((value) => ({
+  value,
+  label: value,
+  accessibilityLabel: formatDuration(Number(value)),
+}));
 const OPTIONS = [...PRESET_OPTIONS, { value: null, label: t('plan.form.otherDuration') }];
 
 interface DurationFieldProps {

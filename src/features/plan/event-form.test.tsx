@@ -156,7 +156,7 @@ describe('the event form', () => {
   it('says that the reminder time has passed', async () => {
     const { user } = await renderForm();
 
-    await selectOption(user, 'Reminder', '60');
+    await selectOption(user, 'Reminder', '1 hr before');
 
     expect(screen.getByText('Reminder time already passed')).toBeOnTheScreen();
   });

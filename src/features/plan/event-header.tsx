@@ -11,7 +11,7 @@ import { useTimeFormatter } from '../../state/time-formatter';
 import { Divider } from '../../ui/card';
 import { GradientCard } from '../../ui/gradient-card';
 import { Column, Row } from '../../ui/layout';
-import { PlanetOrb } from '../../ui/planet-orb';
+import { PanelOrb } from '../../ui/panel-orb';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
@@ -29,7 +29,7 @@ export function EventHeader({ event }: { event: PlannedEvent }): ReactElement {
             {event.title}
           </Text>
         </Column>
-        {rating && <PlanetOrb planet={rating.horaLord} size={52} />}
+        {rating && <PanelOrb planet={rating.horaLord} />}
       </Row>
       <Column>
         <Text variant="bodyStrong">{`${formatDate(start, 'weekdayName')}, ${formatDate(start, 'long')}`}</Text>

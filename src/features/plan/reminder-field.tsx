@@ -7,6 +7,7 @@ import { REMINDER_LEAD_MINUTES } from '../../database/limits';
 import type { City } from '../../domain/location';
 import type { Instant } from '../../domain/time/instant';
 import { getReminderInstant, getReminderStatus } from '../../domain/timing/event-times';
+import { formatDuration } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { currentMinuteAtom } from '../../state/clock';
 import { Banner } from '../../ui/banner';
@@ -16,7 +17,11 @@ import { useCityTimeFormatter } from './use-city-time-formatter';
 
 const OPTIONS = [
   { value: null, label: t('plan.form.noReminder') },
-  ...REMINDER_LEAD_MINUTES.map((value) => ({ value, label: String(value) })),
+  ...REMINDER_LEAD_MINUTES.map((value) => ({
+    value,
+    label: String(value),
+    accessibilityLabel: t('plan.form.reminderOption', { lead: formatDuration(value) }),
+  })),
 ];
 
 interface ReminderFieldProps {

@@ -81,7 +81,7 @@ describe('saving an event whose reminder time has passed', () => {
     const app = await renderApp();
     await openNewEventForm(app.user);
     await enterEventTitle(app.user, 'Interview');
-    await selectOption(app.user, 'Reminder', '60');
+    await selectOption(app.user, 'Reminder', '1 hr before');
     await pressButton(app.user, 'Save event');
     return app;
   }

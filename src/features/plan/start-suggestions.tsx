@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { ceilToMinute, containsInstant } from '../../domain/time/instant';
 import { getDateInterval, toLocalDateTime } from '../../domain/time/time-zone';
@@ -9,7 +8,7 @@ import { formatCivilDate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
 import { Banner } from '../../ui/banner';
 import { Field } from '../../ui/field';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { ScrollRow } from '../../ui/scroll-row';
 import type { StartGuidanceProps } from './start-rating';
 import { SuggestionTile } from './suggestion-tile';
 import { useCityTimeFormatter } from './use-city-time-formatter';
@@ -54,15 +53,7 @@ export function StartSuggestions({
   }
   return (
     <Field label={label}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={label}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.tiles}
-      >
+      <ScrollRow role="radiogroup" aria-label={label}>
         {windows.map((window) => (
           <SuggestionTile
             key={window.end}
@@ -73,12 +64,7 @@ export function StartSuggestions({
             onPress={() => onSelect(ceilToMinute(window.start))}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
-  tiles: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-});

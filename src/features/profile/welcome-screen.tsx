@@ -13,18 +13,14 @@ import { GradientPanel } from '../../ui/gradient-panel';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { NARROW_WINDOW_WIDTH, SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { FONT_FAMILY } from '../../ui/typography';
 import { WelcomeIllustration } from './welcome-illustration';
-
-/** Below this window width, the display variant wraps the title onto a third line. */
-const MINIMUM_DISPLAY_TITLE_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const titleVariant =
-    useWindowDimensions().width < MINIMUM_DISPLAY_TITLE_WIDTH ? 'title' : 'display';
+  const titleVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'title' : 'display';
   return (
     <GradientPanel
       planet="saturn"
@@ -42,20 +38,20 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           </Text>
           <Text color="textSecondary">{t('profile.welcome.message')}</Text>
         </Column>
+        <Column gap="sm" style={styles.actions}>
+          <Button
+            label={t('profile.welcome.start')}
+            onPress={() => navigation.navigate('OnboardingBirthDetails')}
+          />
+          <RestoreButton label={t('profile.welcome.restore')} />
+          <Row gap="sm" style={styles.privacyNote}>
+            <Icon source={Lock} size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.privacyText}>
+              {t('profile.welcome.privacy')}
+            </Text>
+          </Row>
+        </Column>
       </ScrollView>
-      <Column gap="sm" style={styles.actions}>
-        <Button
-          label={t('profile.welcome.start')}
-          onPress={() => navigation.navigate('OnboardingBirthDetails')}
-        />
-        <RestoreButton label={t('profile.welcome.restore')} />
-        <Row gap="sm" style={styles.privacyNote}>
-          <Icon source={Lock} size={14} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.privacyText}>
-            {t('profile.welcome.privacy')}
-          </Text>
-        </Row>
-      </Column>
     </GradientPanel>
   );
 }

@@ -12,7 +12,7 @@ import { Divider } from '../../ui/card';
 import { GradientCard } from '../../ui/gradient-card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { PlanetOrb } from '../../ui/planet-orb';
+import { PanelOrb } from '../../ui/panel-orb';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -35,7 +35,7 @@ export function ProfileSummary({ onPress }: { onPress(): void }): ReactElement {
               {city}
             </Text>
           </Column>
-          <PlanetOrb planet="sun" size={52} />
+          <PanelOrb planet="sun" />
         </Row>
         <Divider />
         <Row isJustified>

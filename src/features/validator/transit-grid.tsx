@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Transit } from '../../domain/past-event-report';
 import { t } from '../../i18n/i18n';
@@ -8,13 +8,14 @@ import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { PlanetGlyph } from '../../ui/planet-glyph';
 import { Section } from '../../ui/section';
-import { LARGE_FONT_SCALE, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { formatTransit } from './report-text';
 
 export function TransitGrid({ transits }: { transits: Transit[] }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale < LARGE_FONT_SCALE ? '30%' : '100%';
+  const hasLargeText = useHasLargeText();
+  const flexBasis = hasLargeText ? '100%' : '30%';
   return (
     <Section title={t('validator.transits.title')}>
       <Row role="list" isWrapping gap="sm" style={styles.grid}>

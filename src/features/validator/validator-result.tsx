@@ -63,6 +63,7 @@ export function ValidatorResult({
           </Column>
           <TextButton
             label={t('validator.change')}
+            accessibilityLabel={t('validator.changeLabel')}
             onPress={onChange}
             style={styles.changeButton}
           />

@@ -61,7 +61,7 @@ describe('form', () => {
   it('keeps its values when the user returns from the result', async () => {
     const { user } = await renderResult();
 
-    await pressButton(user, 'Change');
+    await pressButton(user, 'Change the details');
 
     expect(screen.getByText('1 Jan 2015')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Moved house')).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('saving as a journal entry', () => {
     const { user } = await renderResult();
     await pressButton(user, 'Save as journal entry');
 
-    await pressButton(user, 'Change');
+    await pressButton(user, 'Change the details');
     await pressButton(user, 'Validate');
 
     expect(screen.getByText('Saved to journal')).toBeOnTheScreen();
@@ -188,7 +188,7 @@ describe('saving as a journal entry', () => {
   it('stores a second entry for changed values', async () => {
     const { database, user } = await renderResult();
     await pressButton(user, 'Save as journal entry');
-    await pressButton(user, 'Change');
+    await pressButton(user, 'Change the details');
     await validatePastEvent(user, '2016-01-01', '12:00');
 
     await pressButton(user, 'Save as journal entry');

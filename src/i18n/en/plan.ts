@@ -36,6 +36,7 @@ export const plan = {
     endsAt: 'Ends at {{time}}.',
     reminder: 'Reminder, in minutes before',
     noReminder: 'None',
+    reminderOption: '{{lead}} before',
     reminderAt: 'Arrives at {{time}}.',
     reminderPassedMessage: 'The event will be saved without a reminder.',
     save: 'Save event',

@@ -25,6 +25,7 @@ export const validator = {
     descriptionTooLong: 'Keep this to {{maximum}} characters. You can write more in your journal.',
   },
   change: 'Change',
+  changeLabel: 'Change the details',
   dasha: {
     approximateTitle: 'Worked out for a noon birth',
     approximate: 'Without your birth time, the Antardasha is often a different one.',

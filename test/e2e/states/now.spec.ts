@@ -21,7 +21,7 @@ for (const [name, now] of Object.entries(CLOCK_STATES)) {
 
 test('the sheets of Now', async ({ page }) => {
   await openPreview(page, { sample: 'profile', now: CLOCK_STATES['mars-rahu-kaal'] });
-  await pressButton(page, 'Why');
+  await pressButton(page, 'Why this rating');
   await checkState(page, 'now-why');
   await pressButton(page, 'Close');
   await pressButton(page, /^Choghadiya/);
