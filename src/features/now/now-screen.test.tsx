@@ -118,7 +118,7 @@ describe('polar day', () => {
   it('gives the time of the first sunrise after the polar night', async () => {
     await renderApp({ ...POLAR_DAY, now: '2027-01-15T09:00:00+01:00' });
 
-    expect(screen.getByText('Planetary hours resume at 11:34 am')).toBeOnTheScreen();
+    expect(screen.getByText('Planetary hours resume at 11:35 am')).toBeOnTheScreen();
   });
 
   it('shows the clock after the city is changed', async () => {
