@@ -22,8 +22,8 @@ import {
 export const coarseInstantAtom = atom((get) => {
   const now = get(currentMinuteAtom);
   const dayStart = Math.floor(now / MS_PER_DAY) * MS_PER_DAY;
-  const saturnStay = SATURN_TRANSITS.find((stay) => containsInstant(stay, now));
-  return Math.max(dayStart, get(currentAntardashaAtom).start, saturnStay?.start ?? dayStart);
+  const saturnTransit = SATURN_TRANSITS.find((transit) => containsInstant(transit, now));
+  return Math.max(dayStart, get(currentAntardashaAtom).start, saturnTransit?.start ?? dayStart);
 });
 
 export const birthInstantAtom = atom((get) => get(natalChartAtom).birthInstant);

@@ -17,7 +17,7 @@ import { coarseInstantAtom } from './chapters-state';
 import { type BarSegment, IntervalBar } from './interval-bar';
 import { usePeriodFormatter } from './period-formatter';
 
-/** Returns a segment for each stay and gap of cycle, solid before now and tinted after it. */
+/** Returns a segment for each transit and gap of cycle, solid before now and tinted after it. */
 function listSegments(cycle: SadeSatiCycle, now: Instant, { colors }: Theme): BarSegment[] {
   return listCycleIntervals(cycle)
     .flatMap(({ phase, start, end }) => {
