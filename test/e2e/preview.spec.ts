@@ -31,7 +31,7 @@ test('shows the error toast under fail=writes', async ({ page }) => {
 
   await page.getByRole('button', { name: 'I’m in Pune' }).click();
 
-  await expect(page.getByRole('alert')).toContainText('could not be saved');
+  await expect(page.getByRole('alert')).toContainText('Couldn’t save');
 });
 
 test('names an invalid parameter and its value', async ({ page }) => {

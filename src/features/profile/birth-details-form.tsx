@@ -14,6 +14,7 @@ import { t } from '../../i18n/i18n';
 import { currentMinuteAtom } from '../../state/clock';
 import { todayAtom } from '../../state/location';
 import { saveProfileAtom, storedProfileAtom } from '../../state/profile';
+import { useServices } from '../../state/store';
 import { Button } from '../../ui/button';
 import { FieldRow } from '../../ui/field-row';
 import { Screen } from '../../ui/screen';
@@ -44,6 +45,7 @@ export function BirthDetailsForm({
   onSaved,
 }: BirthDetailsFormProps): ReactElement {
   const profile = useAtomValue(storedProfileAtom);
+  const { showToast } = useServices();
   const now = useAtomValue(currentMinuteAtom);
   const today = useAtomValue(todayAtom);
   const saveProfile = useSetAtom(saveProfileAtom);
@@ -54,6 +56,8 @@ export function BirthDetailsForm({
     validators: {
       onDynamic: createFormValidator((values: BirthFormValues) => validateBirthForm(values, now)),
     },
+    // The invalid field may be scrolled out of view.
+    onSubmitInvalid: () => showToast({ kind: 'error', title: t('profile.errors.summary') }),
   });
   const disableDiscardGuard = useDiscardGuard(
     useStore(form.store, (state) => !state.isDefaultValue),

@@ -114,6 +114,14 @@ describe('UTC offset', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose which of the two you mean.');
   });
 
+  it('shows a toast for an error that may be out of view', async () => {
+    const { toasts, user } = await renderFilledForm(REPEATED_TIME);
+
+    await pressButton(user, 'Save and continue');
+
+    expect(toasts).toEqual([{ kind: 'error', title: 'Check the marked fields' }]);
+  });
+
   it('stores the chosen occurrence of a repeated time', async () => {
     const { database, user } = await renderFilledForm(REPEATED_TIME);
 

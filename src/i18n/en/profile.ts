@@ -28,6 +28,7 @@ export const profile = {
   saved: 'Birth details saved',
   skipLocation: 'Skip for now',
   errors: {
+    summary: 'Check the marked fields',
     dateMissing: 'Pick the date you were born.',
     dateOutOfRange: 'Pick a date between 1900 and today.',
     timeMissing: 'Pick a time, or say that you don’t know it.',

@@ -9,7 +9,11 @@ const BLOCKING_IMPACTS = ['serious', 'critical'];
 function waitUntilStable(page: Page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    // Deferred content mounts, is measured and then draws, each in a later frame.
+    for (let frameCount = 0; frameCount < 6; frameCount++) {
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+      await new Promise(requestAnimationFrame);
+    }
     const finiteAnimations = document
       .getAnimations()
       .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
